@@ -1,0 +1,7 @@
+export const DEVICES = ['phone', 'watch'] as const;
+export type Device = (typeof DEVICES)[number];
+
+/** How the other device stands. `asleep` is a watch app that is closed but that the phone can wake. */
+export type Reach = 'unpaired' | 'notInstalled' | 'outOfReach' | 'asleep' | 'reachable';
+
+export type Vibration = 'work' | 'switch' | 'rest' | 'finish';

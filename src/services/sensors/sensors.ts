@@ -1,0 +1,16 @@
+import type { WorkoutType } from '@/domain/health';
+import type { Unsubscribe } from '@/runtime/ports';
+
+/** The watch's exercise session: it measures, and keeps the app running with the wrist down. */
+export type Sensors = {
+  /** Prompts the first time only. False when refused or absent; the workout runs all the same. */
+  requestAccess: () => Promise<boolean>;
+  /** `title` names the workout wherever the system shows an ongoing one. None of these four throws. */
+  start: (type: WorkoutType, title: string) => void;
+  pause: () => void;
+  resume: () => void;
+  stop: () => void;
+  onHeartRate: (listener: (bpm: number) => void) => Unsubscribe;
+  /** Active kilocalories in all since `start`. */
+  onEnergy: (listener: (totalKcal: number) => void) => Unsubscribe;
+};
