@@ -1,0 +1,19 @@
+import { Asset } from 'expo-asset';
+
+import type { SkiaApi } from '@/figure/skiaApi';
+
+let loading: Promise<SkiaApi> | undefined;
+
+async function load(): Promise<SkiaApi> {
+  const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
+  const wasm = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
+  await LoadSkiaWeb({ locateFile: () => wasm.uri });
+  // The package binds to CanvasKit as it is imported, so it has to come second.
+  return (await import('@shopify/react-native-skia')).Skia;
+}
+
+/** Fetches Skia for the browser, once. It is 8 MB, so no screen waits for it. */
+export function loadSkia(): Promise<SkiaApi> {
+  loading ??= load();
+  return loading;
+}

@@ -1,0 +1,3 @@
+import type { MoveId } from '@/domain/moveId';
+
+export type FigureId = MoveId | 'greeting' | 'celebration' | 'seated';
