@@ -1,0 +1,79 @@
+import type { Reach } from '@/domain/device';
+import { wearLink, type WearNode } from '@/modules/wear-link/wearLink';
+import type { LinkTransport } from '@/runtime/ports';
+
+import { keepChecking } from './keepChecking';
+import { createLinkListeners } from './linkListeners';
+
+const WATCH_APP_URL = 'onemat://watch';
+const PUBLISHED_SLOT = 'published';
+
+/** Serves the Android phone and the Wear OS watch alike. */
+export function createDeviceTransport(): LinkTransport {
+  const { setReach, deliver, ...listening } = createLinkListeners();
+  /** Whether the app is open, for each node that has said so since it came near. */
+  const presence = new Map<string, boolean>();
+  let nodes: WearNode[] = [];
+
+  // Nearby only: Google's servers relay what is sent to any other node.
+  const peers = (): string[] => nodes.filter((node) => node.nearby && node.hasApp).map(({ id }) => id);
+  const peer = (): string | undefined => peers().find((id) => presence.get(id)) ?? peers()[0];
+
+  function readReach(): Reach {
+    const id = peer();
+    if (id && presence.get(id)) return 'reachable';
+    if (id) return wearLink.isWatch ? 'outOfReach' : 'asleep';
+    if (nodes.length === 0) return 'unpaired';
+    return nodes.some((node) => node.hasApp) ? 'outOfReach' : 'notInstalled';
+  }
+
+  async function readNodes(): Promise<void> {
+    nodes = await wearLink.getNodes().catch(() => []);
+    for (const id of presence.keys()) if (!peers().includes(id)) presence.delete(id);
+    setReach(readReach());
+  }
+
+  function greet(id: string): void {
+    wearLink.greet(id).catch(readNodes);
+  }
+
+  async function check(): Promise<void> {
+    await readNodes();
+    // A killed app says nothing, so an open one is asked again. A closed one greets when it opens.
+    peers()
+      .filter((id) => presence.get(id) !== false)
+      .forEach(greet);
+  }
+
+  function post(text: string, slot: string | null): void {
+    wearLink.post(text, slot).then(() => peers().forEach(greet), readNodes);
+  }
+
+  function collectMail(): void {
+    wearLink.takeMail().then((texts) => texts.forEach(deliver), readNodes);
+  }
+
+  wearLink.addListener('onPresence', ({ nodeId, open }) => {
+    presence.set(nodeId, open);
+    void readNodes();
+  });
+  wearLink.addListener('onNodesChanged', check);
+  wearLink.addListener('onMail', collectMail);
+  wearLink.addListener('onMessage', ({ text }) => deliver(text));
+  collectMail();
+  keepChecking(check);
+
+  return {
+    ...listening,
+    wake() {
+      const id = peer();
+      if (id && !wearLink.isWatch) wearLink.openUrl(id, WATCH_APP_URL).catch(readNodes);
+    },
+    send(text) {
+      const id = peer();
+      if (id) wearLink.send(id, text).catch(readNodes);
+    },
+    queue: (text) => post(text, null),
+    publish: (text) => post(text, PUBLISHED_SLOT),
+  };
+}

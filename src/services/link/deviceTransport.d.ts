@@ -1,0 +1,3 @@
+import type { LinkTransport } from '@/runtime/ports';
+
+export function createDeviceTransport(): LinkTransport;
