@@ -14,7 +14,7 @@ export const CORE_PLANS: readonly Plan[] = [
       'supine_toe_tap',
       ['knee_forearm_plank', 20],
       'cat_cow',
-      ['childs_pose', 40],
+      ['childs_pose', 45],
     ],
   },
   {
