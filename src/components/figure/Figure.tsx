@@ -1,18 +1,54 @@
-import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { Image } from 'expo-image';
+import { type ReactElement, useCallback, useMemo } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { STILLS } from '@/assets/pictures/stills';
 import type { Side } from '@/domain/course';
+import { ANIMATIONS } from '@/figure/animations';
+import { paintScene } from '@/figure/drawing/paint';
+import { PALETTES, type Scheme } from '@/figure/drawing/palette';
 import type { FigureId } from '@/figure/figureId';
+import { playbackOf } from '@/figure/playback';
+
+import type { Draw } from './canvasProps';
+import { SkiaCanvas } from './SkiaCanvas';
 
 type Props = {
   figureId: FigureId;
   side?: Side;
   playing: boolean;
-  scheme: 'light' | 'dark';
+  scheme: Scheme;
   matColor: string;
   style?: StyleProp<ViewStyle>;
 };
 
-export function Figure({ style }: Props): ReactElement {
-  return <View aria-hidden style={style} />;
+/** The coach, as large as her whole move fits the view, with her mat on its bottom edge. */
+export function Figure({ figureId, side, playing, scheme, matColor, style }: Props): ReactElement {
+  const nextFrame = useMemo(() => {
+    const animation = ANIMATIONS[figureId];
+    return animation && playbackOf(animation, side);
+  }, [figureId, side]);
+
+  const draw = useCallback<Draw>(
+    (skia, canvas, size) => {
+      if (!nextFrame) return;
+      const { scene, ...placing } = nextFrame(performance.now(), playing);
+      paintScene(skia, canvas, scene, { ...placing, size, palette: PALETTES[scheme], matColor });
+    },
+    [nextFrame, playing, scheme, matColor],
+  );
+
+  const still = (
+    <Image source={STILLS[figureId]?.[scheme]} contentFit="contain" contentPosition="bottom" accessibilityLabel="" style={[StyleSheet.absoluteFill, side === 'right' && styles.mirrored]} />
+  );
+  return (
+    <View aria-hidden style={[styles.untouchable, style]}>
+      <SkiaCanvas draw={draw} animated={playing} placeholder={still} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  untouchable: { pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+});

@@ -1,10 +1,8 @@
-import type { PaintStyle, SkCanvas, StrokeCap } from '@shopify/react-native-skia';
+import type { SkCanvas } from '@shopify/react-native-skia';
 
+import { roundPen } from '@/figure/drawing/paint';
 import type { SkiaApi } from '@/figure/skiaApi';
 
-// Importing the enums themselves would load Skia before a browser is ready for it.
-const STROKE: PaintStyle.Stroke = 1;
-const ROUND: StrokeCap.Round = 1;
 const TOP = -90;
 
 export type RingLook = {
@@ -27,9 +25,7 @@ export function paintRing(skia: SkiaApi, canvas: SkCanvas, look: RingLook, secon
   const width = dashed ? Math.min(stroke, (0.6 * slot) / degreesPerPoint) : stroke;
   const gap = 1.6 * width * degreesPerPoint;
 
-  const paint = skia.Paint();
-  paint.setStyle(STROKE);
-  paint.setStrokeCap(ROUND);
+  const paint = roundPen(skia);
   paint.setStrokeWidth(width);
   const sweep = (color: string, span: number): void => {
     paint.setColor(skia.Color(color));

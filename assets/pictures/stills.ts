@@ -1,0 +1,32 @@
+// Written by `npm run pictures`.
+import type { ByFigure } from '@/figure/figureId';
+
+export const STILLS: ByFigure<{ light: number; dark: number }> = {
+  greeting: { light: require('./stills/greeting_light.webp'), dark: require('./stills/greeting_dark.webp') },
+  celebration: { light: require('./stills/celebration_light.webp'), dark: require('./stills/celebration_dark.webp') },
+  seated: { light: require('./stills/seated_light.webp'), dark: require('./stills/seated_dark.webp') },
+  shoulder_rolls: { light: require('./stills/shoulder_rolls_light.webp'), dark: require('./stills/shoulder_rolls_dark.webp') },
+  standing_w_squeeze: { light: require('./stills/standing_w_squeeze_light.webp'), dark: require('./stills/standing_w_squeeze_dark.webp') },
+  squat: { light: require('./stills/squat_light.webp'), dark: require('./stills/squat_dark.webp') },
+  reverse_lunge: { light: require('./stills/reverse_lunge_light.webp'), dark: require('./stills/reverse_lunge_dark.webp') },
+  hip_hinge: { light: require('./stills/hip_hinge_light.webp'), dark: require('./stills/hip_hinge_dark.webp') },
+  calf_raise: { light: require('./stills/calf_raise_light.webp'), dark: require('./stills/calf_raise_dark.webp') },
+  march_in_place: { light: require('./stills/march_in_place_light.webp'), dark: require('./stills/march_in_place_dark.webp') },
+  heel_dig: { light: require('./stills/heel_dig_light.webp'), dark: require('./stills/heel_dig_dark.webp') },
+  side_step: { light: require('./stills/side_step_light.webp'), dark: require('./stills/side_step_dark.webp') },
+  jumping_jack: { light: require('./stills/jumping_jack_light.webp'), dark: require('./stills/jumping_jack_dark.webp') },
+  step_back_burpee: { light: require('./stills/step_back_burpee_light.webp'), dark: require('./stills/step_back_burpee_dark.webp') },
+  supine_hamstring_stretch: { light: require('./stills/supine_hamstring_stretch_light.webp'), dark: require('./stills/supine_hamstring_stretch_dark.webp') },
+  belly_breathing: { light: require('./stills/belly_breathing_light.webp'), dark: require('./stills/belly_breathing_dark.webp') },
+  pelvic_tilt: { light: require('./stills/pelvic_tilt_light.webp'), dark: require('./stills/pelvic_tilt_dark.webp') },
+  glute_bridge: { light: require('./stills/glute_bridge_light.webp'), dark: require('./stills/glute_bridge_dark.webp') },
+  side_plank: { light: require('./stills/side_plank_light.webp'), dark: require('./stills/side_plank_dark.webp') },
+  clamshell: { light: require('./stills/clamshell_light.webp'), dark: require('./stills/clamshell_dark.webp') },
+  sphinx: { light: require('./stills/sphinx_light.webp'), dark: require('./stills/sphinx_dark.webp') },
+  russian_twist: { light: require('./stills/russian_twist_light.webp'), dark: require('./stills/russian_twist_dark.webp') },
+  cat_cow: { light: require('./stills/cat_cow_light.webp'), dark: require('./stills/cat_cow_dark.webp') },
+  bird_dog: { light: require('./stills/bird_dog_light.webp'), dark: require('./stills/bird_dog_dark.webp') },
+  childs_pose: { light: require('./stills/childs_pose_light.webp'), dark: require('./stills/childs_pose_dark.webp') },
+  push_up: { light: require('./stills/push_up_light.webp'), dark: require('./stills/push_up_dark.webp') },
+  forearm_plank: { light: require('./stills/forearm_plank_light.webp'), dark: require('./stills/forearm_plank_dark.webp') },
+};

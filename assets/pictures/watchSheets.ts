@@ -1,0 +1,32 @@
+// Written by `npm run pictures`.
+import type { ByFigure } from '@/figure/figureId';
+
+export const WATCH_SHEETS: ByFigure<number> = {
+  greeting: require('./watch/greeting.webp'),
+  celebration: require('./watch/celebration.webp'),
+  seated: require('./watch/seated.webp'),
+  shoulder_rolls: require('./watch/shoulder_rolls.webp'),
+  standing_w_squeeze: require('./watch/standing_w_squeeze.webp'),
+  squat: require('./watch/squat.webp'),
+  reverse_lunge: require('./watch/reverse_lunge.webp'),
+  hip_hinge: require('./watch/hip_hinge.webp'),
+  calf_raise: require('./watch/calf_raise.webp'),
+  march_in_place: require('./watch/march_in_place.webp'),
+  heel_dig: require('./watch/heel_dig.webp'),
+  side_step: require('./watch/side_step.webp'),
+  jumping_jack: require('./watch/jumping_jack.webp'),
+  step_back_burpee: require('./watch/step_back_burpee.webp'),
+  supine_hamstring_stretch: require('./watch/supine_hamstring_stretch.webp'),
+  belly_breathing: require('./watch/belly_breathing.webp'),
+  pelvic_tilt: require('./watch/pelvic_tilt.webp'),
+  glute_bridge: require('./watch/glute_bridge.webp'),
+  side_plank: require('./watch/side_plank.webp'),
+  clamshell: require('./watch/clamshell.webp'),
+  sphinx: require('./watch/sphinx.webp'),
+  russian_twist: require('./watch/russian_twist.webp'),
+  cat_cow: require('./watch/cat_cow.webp'),
+  bird_dog: require('./watch/bird_dog.webp'),
+  childs_pose: require('./watch/childs_pose.webp'),
+  push_up: require('./watch/push_up.webp'),
+  forearm_plank: require('./watch/forearm_plank.webp'),
+};

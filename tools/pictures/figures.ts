@@ -1,0 +1,20 @@
+import { ANIMATIONS } from '@/figure/animations';
+import { PALETTES } from '@/figure/drawing/palette';
+import type { FigureId } from '@/figure/figureId';
+import type { Animation } from '@/figure/motion/animation';
+
+export type Figure = { id: FigureId; animation: Animation };
+
+export const FIGURES: Figure[] = Object.entries(ANIMATIONS).map(([id, animation]) => ({ id: id as FigureId, animation }));
+
+export const STAGE_COLORS = { light: '#DDF0EA', dark: '#0A2925' };
+export const LOOKS = {
+  light: { palette: PALETTES.light, matColor: '#24897B' },
+  dark: { palette: PALETTES.dark, matColor: '#1B6A5F' },
+};
+
+export function figureNamed(name: string): Figure {
+  const figure = FIGURES.find(({ id }) => id === name);
+  if (!figure) throw new Error(`No animation is called "${name}". They are listed in src/figure/moves.`);
+  return figure;
+}
