@@ -4,9 +4,6 @@ import { version } from './package.json';
 import permissionTexts from './plugins/permissionTexts.json';
 
 const APP_ID = 'app.onemat';
-const FONTS = ['Inter', 'NotoSansJP', 'NotoSansSC'].flatMap((family) =>
-  ['Regular', 'SemiBold', 'ExtraBold'].map((weight) => `./assets/fonts/${family}-${weight}.ttf`),
-);
 
 // 1.2.3 is build 102030. The last digit is left for the Wear OS app, which shares the Play listing.
 const BUILD = version.split('.').reduce((sum, part) => sum * 100 + Number(part), 0) * 10;
@@ -49,7 +46,7 @@ export default {
   },
   plugins: [
     ['expo-router', { root: './src/app' }],
-    ['expo-font', { fonts: FONTS }],
+    ['expo-font', { fonts: ['./assets/fonts'] }],
     ['expo-localization', { supportedLocales: Object.keys(permissionTexts) }],
     [
       'expo-splash-screen',

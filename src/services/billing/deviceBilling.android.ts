@@ -1,6 +1,7 @@
 import { Linking } from 'react-native';
 
 import { PRODUCT_IDS, type Ownership, type ProductId } from '@/domain/access';
+import { DAY_MS } from '@/domain/day';
 import {
   playBilling,
   type PlayOffer,
@@ -12,7 +13,7 @@ import type { Billing, Product, PurchaseOutcome } from './billing';
 import { longestLasting, productsOnSale, storeIdOf } from './storeProducts';
 
 // Play tells the device no expiry date, so a subscription counts for this long after Play last listed it.
-const ALLOWANCE_MS = 7 * 24 * 60 * 60 * 1000;
+const ALLOWANCE_MS = 7 * DAY_MS;
 
 const typeOf = (productId: ProductId): PlayProductType => (productId === 'lifetime' ? 'inapp' : 'subs');
 

@@ -1,5 +1,7 @@
+import { AppState } from 'react-native';
+
 import type { Reach } from '@/domain/device';
-import { wearLink, type WearNode } from '@/modules/wear-link/wearLink';
+import { wearLink, type Presence, type WearNode } from '@/modules/wear-link/wearLink';
 import type { LinkTransport } from '@/runtime/ports';
 
 import { keepChecking } from './keepChecking';
@@ -8,20 +10,25 @@ import { createLinkListeners } from './linkListeners';
 const WATCH_APP_URL = 'onemat://watch';
 const PUBLISHED_SLOT = 'published';
 
+/** A watch app in the background can neither show a workout nor keep one running, so it needs waking. */
+function isReady(presence: Presence | undefined): boolean {
+  return presence === 'foreground' || (wearLink.isWatch && presence === 'background');
+}
+
 /** Serves the Android phone and the Wear OS watch alike. */
 export function createDeviceTransport(): LinkTransport {
   const { setReach, deliver, ...listening } = createLinkListeners();
-  /** Whether the app is open, for each node that has said so since it came near. */
-  const presence = new Map<string, boolean>();
+  /** What each node has said since it came near. */
+  const presence = new Map<string, Presence>();
   let nodes: WearNode[] = [];
 
   // Nearby only: Google's servers relay what is sent to any other node.
   const peers = (): string[] => nodes.filter((node) => node.nearby && node.hasApp).map(({ id }) => id);
-  const peer = (): string | undefined => peers().find((id) => presence.get(id)) ?? peers()[0];
+  const peer = (): string | undefined => peers().find((id) => isReady(presence.get(id))) ?? peers()[0];
 
   function readReach(): Reach {
     const id = peer();
-    if (id && presence.get(id)) return 'reachable';
+    if (id && isReady(presence.get(id))) return 'reachable';
     if (id) return wearLink.isWatch ? 'outOfReach' : 'asleep';
     if (nodes.length === 0) return 'unpaired';
     return nodes.some((node) => node.hasApp) ? 'outOfReach' : 'notInstalled';
@@ -38,10 +45,11 @@ export function createDeviceTransport(): LinkTransport {
   }
 
   async function check(): Promise<void> {
+    wearLink.setOnScreen(AppState.currentState === 'active');
     await readNodes();
-    // A killed app says nothing, so an open one is asked again. A closed one greets when it opens.
+    // A killed app says nothing, so a ready one is asked again. Any other greets when it opens.
     peers()
-      .filter((id) => presence.get(id) !== false)
+      .filter((id) => !presence.has(id) || isReady(presence.get(id)))
       .forEach(greet);
   }
 
@@ -71,7 +79,7 @@ export function createDeviceTransport(): LinkTransport {
     },
     send(text) {
       const id = peer();
-      if (id) wearLink.send(id, text).catch(readNodes);
+      if (id && isReady(presence.get(id))) wearLink.send(id, text).catch(readNodes);
     },
     queue: (text) => post(text, null),
     publish: (text) => post(text, PUBLISHED_SLOT),

@@ -1,5 +1,6 @@
 import type { Reach } from '@/domain/device';
 import type { LinkTransport } from '@/runtime/ports';
+import { createSignal } from '@/runtime/signal';
 
 type LinkListeners = Pick<LinkTransport, 'reach' | 'onReach' | 'onMessage'> & {
   setReach: (reach: Reach) => void;
@@ -8,30 +9,28 @@ type LinkListeners = Pick<LinkTransport, 'reach' | 'onReach' | 'onMessage'> & {
 
 /** The listening half of a transport. */
 export function createLinkListeners(): LinkListeners {
-  const reachListeners = new Set<(reach: Reach) => void>();
-  const messageListeners = new Set<(text: string) => void>();
-  const unheard: string[] = [];
+  const reaches = createSignal<Reach>();
+  const messages = createSignal<string>();
+  let early: string[] | null = [];
   let reach: Reach = 'outOfReach';
 
   return {
     reach: () => reach,
-    onReach(listener) {
-      reachListeners.add(listener);
-      return () => reachListeners.delete(listener);
-    },
+    onReach: reaches.on,
     onMessage(listener) {
-      messageListeners.add(listener);
-      unheard.splice(0).forEach((text) => listener(text));
-      return () => messageListeners.delete(listener);
+      const unsubscribe = messages.on(listener);
+      early?.forEach(messages.emit);
+      early = null;
+      return unsubscribe;
     },
     setReach(next) {
       if (next === reach) return;
       reach = next;
-      reachListeners.forEach((listener) => listener(next));
+      reaches.emit(next);
     },
     deliver(text) {
-      if (messageListeners.size === 0) unheard.push(text);
-      messageListeners.forEach((listener) => listener(text));
+      if (early) early.push(text);
+      else messages.emit(text);
     },
   };
 }

@@ -1,0 +1,44 @@
+import {
+  AndroidConfig,
+  withAndroidManifest,
+  withAndroidStyles,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
+
+const { Manifest, Styles } = AndroidConfig;
+
+const WATCH_THEME = {
+  'android:windowBackground': '@android:color/black',
+  'android:windowSwipeToDismiss': 'true',
+};
+
+const withWatchManifest: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { manifest } = mod.modResults;
+    manifest['uses-feature'] = [{ $: { 'android:name': 'android.hardware.type.watch' } }];
+
+    const app = Manifest.getMainApplicationOrThrow(mod.modResults);
+    Manifest.addUsesLibraryItemToMainApplication(app, {
+      name: 'com.google.android.wearable',
+      required: true,
+    });
+    // Courses are chosen and bought on the phone.
+    Manifest.addMetaDataItemToMainApplication(app, 'com.google.android.wearable.standalone', 'false');
+    // In place of the template's white splash screen: the system shows the icon on black.
+    Manifest.getMainActivityOrThrow(mod.modResults).$['android:theme'] = '@style/AppTheme';
+    return mod;
+  });
+
+const withWatchTheme: ConfigPlugin = (config) =>
+  withAndroidStyles(config, (mod) => {
+    const parent = Styles.getAppThemeGroup();
+    for (const [name, value] of Object.entries(WATCH_THEME)) {
+      mod.modResults = Styles.assignStylesValue(mod.modResults, { add: true, parent, name, value });
+    }
+    return mod;
+  });
+
+/** Turns Expo's Android project into a Wear OS app. */
+const withWearOs: ConfigPlugin = (config) => withWatchTheme(withWatchManifest(config));
+
+export default withWearOs;
