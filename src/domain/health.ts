@@ -1,3 +1,5 @@
+import type { Category } from './course';
+
 export type HealthAccess = 'unavailable' | 'notAsked' | 'denied' | 'granted';
 
 export type WorkoutType = 'functionalStrength' | 'mixedCardio';
@@ -13,3 +15,7 @@ export type HealthEntry = {
   kcal: number;
   durationSec: number;
 };
+
+export function workoutTypeOf(category: Category): WorkoutType {
+  return category === 'cardio' ? 'mixedCardio' : 'functionalStrength';
+}
