@@ -15,7 +15,9 @@ const WATCH_THEME = {
 const withWatchManifest: ConfigPlugin = (config) =>
   withAndroidManifest(config, (mod) => {
     const { manifest } = mod.modResults;
-    manifest['uses-feature'] = [{ $: { 'android:name': 'android.hardware.type.watch' } }];
+    manifest['uses-feature'] = [
+      { $: { 'android:name': 'android.hardware.type.watch', 'android:required': 'true' } },
+    ];
 
     const app = Manifest.getMainApplicationOrThrow(mod.modResults);
     Manifest.addUsesLibraryItemToMainApplication(app, {

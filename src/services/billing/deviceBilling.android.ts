@@ -70,7 +70,8 @@ async function purchase(productId: ProductId): Promise<PurchaseOutcome> {
   const reported = result.status === 'alreadyOwned' ? await readPurchases() : result.purchases;
   const bought = reported.find(({ productIds }) => productIds.includes(storeIdOf(productId)));
   if (bought?.state === 'pending') return { status: 'pending' };
-  const ownership = bought && settle([bought, ...before.filter((held) => held !== replaced)]);
+  const kept = before.filter(({ token }) => token !== replaced?.token && token !== bought?.token);
+  const ownership = bought?.state === 'purchased' ? settle([bought, ...kept]) : null;
   if (!ownership) throw new Error('Google Play did not confirm the purchase.');
   return { status: 'purchased', ownership };
 }

@@ -61,8 +61,8 @@ export function createDeviceTransport(): LinkTransport {
     wearLink.takeMail().then((texts) => texts.forEach(deliver), readNodes);
   }
 
-  wearLink.addListener('onPresence', ({ nodeId, open }) => {
-    presence.set(nodeId, open);
+  wearLink.addListener('onPresence', (event) => {
+    presence.set(event.nodeId, event.presence);
     void readNodes();
   });
   wearLink.addListener('onNodesChanged', check);

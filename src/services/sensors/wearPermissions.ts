@@ -6,7 +6,7 @@ const CALORIES = 'android.permission.ACTIVITY_RECOGNITION';
 const NOTIFICATIONS = 'android.permission.POST_NOTIFICATIONS';
 
 const apiLevel = (): number => Number(Platform.Version);
-const heartRate = (): string =>
+const heartRatePermission = (): string =>
   apiLevel() >= 36 ? 'android.permission.health.READ_HEART_RATE' : 'android.permission.BODY_SENSORS';
 
 async function hasStatus(permission: string, wanted: 'granted' | 'undetermined'): Promise<boolean> {
@@ -25,15 +25,16 @@ function inFront(): Promise<void> {
 }
 
 export async function allowedSensors(): Promise<{ heartRate: boolean; calories: boolean }> {
-  return {
-    heartRate: await hasStatus(heartRate(), 'granted'),
-    calories: await hasStatus(CALORIES, 'granted'),
-  };
+  const [heartRate, calories] = await Promise.all([
+    hasStatus(heartRatePermission(), 'granted'),
+    hasStatus(CALORIES, 'granted'),
+  ]);
+  return { heartRate, calories };
 }
 
 export async function askForSensorsOnce(): Promise<void> {
   const unasked: string[] = [];
-  for (const permission of [heartRate(), CALORIES, ...(apiLevel() >= 33 ? [NOTIFICATIONS] : [])]) {
+  for (const permission of [heartRatePermission(), CALORIES, ...(apiLevel() >= 33 ? [NOTIFICATIONS] : [])]) {
     if (await hasStatus(permission, 'undetermined')) unasked.push(permission);
   }
   if (unasked.length === 0) return;
