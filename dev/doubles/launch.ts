@@ -2,13 +2,13 @@ import type { LinkTransport } from '@/runtime/ports';
 import type { Billing } from '@/services/billing/billing';
 import type { HealthStore } from '@/services/health/healthStore';
 
+import type { AppleLinkDouble } from './appleLink';
 import type { AppStoreDouble } from './appStore';
 import type { HealthConnectDouble } from './healthConnect';
 import type { HealthKitDouble } from './healthKit';
 import { loadOver } from './loadOver';
 import type { PlayBillingDouble } from './playBilling';
 import { ReactNativeDouble } from './reactNative';
-import type { WatchConnectivityDouble } from './watchConnectivity';
 import type { WearDevice } from './wearLink';
 import type { WearWorkoutDouble } from './wearWorkout';
 
@@ -63,13 +63,9 @@ export async function androidBilling(
   ).createDeviceBilling();
 }
 
-export async function iosTransport(
-  session: WatchConnectivityDouble,
-  kit: HealthKitDouble,
-): Promise<LinkTransport> {
+export async function iosTransport(session: AppleLinkDouble, kit: HealthKitDouble): Promise<LinkTransport> {
   const doubles = {
-    'react-native': new ReactNativeDouble().exports,
-    'react-native-watch-connectivity': session.exports,
+    '@/modules/apple-link/appleLink': { appleLink: session.module },
     '@kingstinct/react-native-healthkit': kit.exports,
   };
   return (

@@ -4,10 +4,10 @@ import type { Reach } from '@/domain/device';
 import { wearLink, type Presence, type WearNode } from '@/modules/wear-link/wearLink';
 import type { LinkTransport } from '@/runtime/ports';
 
-import { keepChecking } from './keepChecking';
 import { createLinkListeners } from './linkListeners';
 
 const WATCH_APP_URL = 'onemat://watch';
+const CHECK_EVERY_MS = 5000;
 const PUBLISHED_SLOT = 'published';
 
 /** A watch app in the background can neither show a workout nor keep one running, so it needs waking. */
@@ -68,8 +68,11 @@ export function createDeviceTransport(): LinkTransport {
   wearLink.addListener('onNodesChanged', check);
   wearLink.addListener('onMail', collectMail);
   wearLink.addListener('onMessage', ({ text }) => deliver(text));
+  AppState.addEventListener('change', check);
+  // Google Play services does not report every change of the link.
+  setInterval(check, CHECK_EVERY_MS);
   collectMail();
-  keepChecking(check);
+  void check();
 
   return {
     ...listening,
