@@ -1,0 +1,48 @@
+import type { HealthStore } from '@/services/health/healthStore';
+
+import { HealthConnectDouble } from '../doubles/healthConnect';
+import { HealthKitDouble } from '../doubles/healthKit';
+import { androidHealth, iosHealth } from '../doubles/launch';
+
+type Device = { user: 'allows' | 'refuses' | 'hasNoStore'; weightKg: number | null };
+type HealthRig = {
+  health: HealthStore;
+  workouts: () => Promise<{ id: unknown; start: number; end: number }[]>;
+  failWrites: (fail: boolean) => void;
+};
+
+export const HEALTH_RIGS: Record<string, (device: Device) => Promise<HealthRig>> = {
+  async HealthKit({ user, weightKg }) {
+    const kit = new HealthKitDouble();
+    kit.available = user !== 'hasNoStore';
+    kit.userAllows = () => user === 'allows';
+    kit.weightKg = weightKg;
+    return {
+      health: await iosHealth(kit),
+      workouts: async () =>
+        kit.samples
+          .filter(({ activity }) => activity)
+          .map((sample) => ({ ...sample, id: sample.HKSyncIdentifier })),
+      failWrites: (fail) => (kit.failsWrites = fail),
+    };
+  },
+
+  async 'Health Connect'({ user, weightKg }) {
+    const connect = new HealthConnectDouble();
+    if (user === 'hasNoStore') connect.sdkStatus = connect.exports.SdkAvailabilityStatus.SDK_UNAVAILABLE;
+    connect.userAllows = () => user === 'allows';
+    connect.weightsKg = weightKg ? [weightKg] : [];
+    return {
+      health: await androidHealth(connect),
+      workouts: async () =>
+        connect.records
+          .filter((record) => record.recordType === 'ExerciseSession')
+          .map(({ metadata, startTime, endTime }) => ({
+            id: metadata?.clientRecordId,
+            start: Date.parse(startTime),
+            end: Date.parse(endTime),
+          })),
+      failWrites: (fail) => (connect.failsWrites = fail),
+    };
+  },
+};
