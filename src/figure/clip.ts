@@ -47,7 +47,11 @@ export function clipOf(animation: Animation, small = false): Clip {
     poster,
     skeletonAt,
     frame: (times = keysAndBetween) =>
-      framingOf(view.camera, times.flatMap((time) => landmarksOf(skeletonAt(time))), small),
+      framingOf(
+        view.camera,
+        times.flatMap((time) => landmarksOf(skeletonAt(time))),
+        small,
+      ),
     sceneAt: (played) => {
       const pose = poseAt(played);
       const skeleton = solveSkeleton(pose);

@@ -9,7 +9,8 @@ const MAX_SWAY = 2.4;
 const BLINK = { every: 3.7, at: 1.9, seconds: 0.2 };
 
 /** 0 with empty lungs, 1 with full ones. */
-export const breathAt = (played: number): number => (1 - Math.cos((2 * Math.PI * played) / BREATH_SECONDS)) / 2;
+export const breathAt = (played: number): number =>
+  (1 - Math.cos((2 * Math.PI * played) / BREATH_SECONDS)) / 2;
 
 export const eyesOpenAt = (played: number): number =>
   Math.min(1, (2 * Math.abs((played % BLINK.every) - BLINK.at)) / BLINK.seconds);
@@ -18,7 +19,7 @@ export const eyesOpenAt = (played: number): number =>
 export function breathing(pose: PoseValues, breath: number): PoseValues {
   const lifted = (arm: ArmValues): ArmValues => ({
     ...arm,
-    shrug: along(arm.shrug, [0, 0.8, 0], breath * (1 - arm.floorShare - arm.pinShare)),
+    shrug: along(arm.shrug, [0, 0.8, 0], breath * (1 - arm.floorShare - arm.elbowShare - arm.pinShare)),
   });
   return {
     ...pose,

@@ -40,9 +40,11 @@ export const swung = (from: Vec, towards: Vec, degrees: number): Vec =>
 /** The direction nearest to `a` that is square to `axis`. */
 export const squaredTo = (a: Vec, axis: Vec): Vec => unit(along(a, axis, -dot(a, axis)));
 
-/** Carries `a`, which is square to `from`, through the shortest turn from `from` to `to`. */
+/** Carries `a` through the shortest turn from one direction to another. */
 export function carried(a: Vec, from: Vec, to: Vec): Vec {
-  return along(a, along(from, to, 1), -dot(a, to) / Math.max(1 + dot(from, to), 1e-6));
+  const halfway = along(from, to, 1);
+  const reflected = along(a, halfway, -dot(a, halfway) / Math.max(1 + dot(from, to), 1e-6));
+  return along(reflected, to, 2 * dot(a, from));
 }
 
 export const cross = (a: Vec, b: Vec): Vec => [

@@ -20,11 +20,21 @@ const DIRECTIONS = 72;
 
 /** How far her centre of mass is outside the hull of her contacts. Negative when it is inside. */
 export function overhang(landmarks: Landmark[]): number {
-  const centre = landmarks.reduce((sum, { name, at }) => along(sum, at, WEIGHTS[name.split(' ').at(-1)!] ?? 0), ZERO);
+  const centre = landmarks.reduce(
+    (sum, { name, at }) => along(sum, at, WEIGHTS[name.split(' ').at(-1)!] ?? 0),
+    ZERO,
+  );
   const contacts = landmarks.filter(({ at, radius }) => at[1] - radius < BEARING);
   const gaps = Array.from({ length: DIRECTIONS }, (_, index) => {
-    const [x, z] = [Math.cos((2 * Math.PI * index) / DIRECTIONS), Math.sin((2 * Math.PI * index) / DIRECTIONS)];
-    return centre[0] * x + centre[2] * z - Math.max(...contacts.map(({ at, radius }) => at[0] * x + at[2] * z + radius));
+    const [x, z] = [
+      Math.cos((2 * Math.PI * index) / DIRECTIONS),
+      Math.sin((2 * Math.PI * index) / DIRECTIONS),
+    ];
+    return (
+      centre[0] * x +
+      centre[2] * z -
+      Math.max(...contacts.map(({ at, radius }) => at[0] * x + at[2] * z + radius))
+    );
   });
   return Math.max(...gaps);
 }

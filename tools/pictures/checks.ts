@@ -3,6 +3,7 @@ import type { Limb } from '@/figure/body/limb';
 import { FOREARM, SHIN, SPINE_SEGMENT, THIGH, UPPER_ARM } from '@/figure/body/proportions';
 import type { Skeleton } from '@/figure/body/skeleton';
 import type { Clip } from '@/figure/clip';
+import type { PoseValues } from '@/figure/motion/poseValues';
 import { clamp, DEGREE, distance, dot, type Vec } from '@/figure/vector';
 
 import { overhang } from './balance';
@@ -36,15 +37,22 @@ function limbReadings(part: string, limb: Limb, upper: number, lower: number): R
   return [
     ['bone length', part, Math.abs(distance(limb.root, limb.joint) - upper)],
     ['bone length', part, Math.abs(distance(limb.joint, limb.end) - lower)],
-    ['out of reach', part, limb.shortfall],
   ];
 }
 
-function jointReadings(skeleton: Skeleton): Reading[] {
+/** Between two kinds of place a limb only follows a guide, which it need not reach. */
+const isSettled = (values: object): boolean =>
+  Object.entries(values).some(([name, share]) => name.endsWith('Share') && share > 0.99);
+
+function jointReadings(skeleton: Skeleton, pose: PoseValues): Reading[] {
   const { spine, pelvis } = skeleton.trunk;
   const segments = spine
     .slice(1)
-    .map(({ at }, index): Reading => ['bone length', 'spine', Math.abs(distance(at, spine[index]!.at) - SPINE_SEGMENT)]);
+    .map(({ at }, index): Reading => [
+      'bone length',
+      'spine',
+      Math.abs(distance(at, spine[index]!.at) - SPINE_SEGMENT),
+    ]);
   const limbs = (['left', 'right'] as const).flatMap((side): Reading[] => {
     const { limb: leg, foot } = skeleton[`${side}Leg`];
     const { limb: arm, hand } = skeleton[`${side}Arm`];
@@ -52,6 +60,8 @@ function jointReadings(skeleton: Skeleton): Reading[] {
     return [
       ...limbReadings(`${side} leg`, leg, THIGH, SHIN),
       ...limbReadings(`${side} arm`, arm, UPPER_ARM, FOREARM),
+      ['out of reach', `${side} leg`, isSettled(pose[`${side}Leg`]) ? leg.shortfall : 0],
+      ['out of reach', `${side} arm`, isSettled(pose[`${side}Arm`]) ? arm.shortfall : 0],
       ['knee', side, angleBetween(leg.upper, leg.lower)],
       ['elbow', side, angleBetween(arm.upper, arm.lower)],
       ['hip', side, 180 - angleBetween(leg.upper, pelvis.axes.up)],
@@ -71,7 +81,8 @@ export function checkClip({ timeline, skeletonAt }: Pick<Clip, 'timeline' | 'ske
   const worst = new Map<Check, Finding>();
   const note = (time: number, [check, part, value]: Reading): void => {
     if (Number.isNaN(value)) throw new Error(`The ${part} has no position at ${time} s`);
-    if (value > (worst.get(check)?.value ?? -Infinity)) worst.set(check, { check, part, value, limit: LIMITS[check], time });
+    if (value > (worst.get(check)?.value ?? -Infinity))
+      worst.set(check, { check, part, value, limit: LIMITS[check], time });
   };
 
   const count = Math.ceil(timeline.end * SAMPLES_A_SECOND);
@@ -82,7 +93,7 @@ export function checkClip({ timeline, skeletonAt }: Pick<Clip, 'timeline' | 'ske
     const time = (sample / count) * timeline.end;
     const skeleton = skeletonAt(time);
     const landmarks = landmarksOf(skeleton);
-    for (const reading of jointReadings(skeleton)) note(time, reading);
+    for (const reading of jointReadings(skeleton, timeline.poseAt(time))) note(time, reading);
     for (const { name, at, radius } of landmarks) {
       note(time, ['below floor', name, radius - at[1]]);
       if (at[1] - radius > TOUCHING) landedAt.delete(name);

@@ -2,15 +2,18 @@ import { ANIMATIONS } from '@/figure/animations';
 import { PALETTES } from '@/figure/drawing/palette';
 import type { FigureId } from '@/figure/figureId';
 import type { Animation } from '@/figure/motion/animation';
+import { DARK, LIGHT } from '@/theme/palette';
 
 export type Figure = { id: FigureId; animation: Animation };
 
-export const FIGURES: Figure[] = Object.entries(ANIMATIONS).map(([id, animation]) => ({ id: id as FigureId, animation }));
+export const FIGURES: Figure[] = Object.entries(ANIMATIONS).map(([id, animation]) => ({
+  id: id as FigureId,
+  animation,
+}));
 
-export const STAGE_COLORS = { light: '#DDF0EA', dark: '#0A2925' };
 export const LOOKS = {
-  light: { palette: PALETTES.light, matColor: '#24897B' },
-  dark: { palette: PALETTES.dark, matColor: '#1B6A5F' },
+  light: { palette: PALETTES.light, matColor: LIGHT.heroMat },
+  dark: { palette: PALETTES.dark, matColor: DARK.heroMat },
 };
 
 export function figureNamed(name: string): Figure {

@@ -21,7 +21,11 @@ export function indexFiles(): Record<string, string> {
       '{ light: number; dark: number }',
       (id) => `{ light: require('./stills/${id}_light.webp'), dark: require('./stills/${id}_dark.webp') }`,
     ),
-    'assets/pictures/watchSheets.ts': table('WATCH_SHEETS', 'number', (id) => `require('./watch/${id}.webp')`),
+    'assets/pictures/watchSheets.ts': table(
+      'WATCH_SHEETS',
+      'number',
+      (id) => `require('./watch/${id}.webp')`,
+    ),
     'assets/pictures/watchFrames.json': `{\n${frames.join(',\n')}\n}\n`,
   };
 }

@@ -9,7 +9,7 @@ import type { SkiaApi } from '@/figure/skiaApi';
 export type Picture = SkSize & { draw: (skia: SkiaApi, canvas: SkCanvas) => void };
 export type Label = { text: string; x: number; y: number };
 
-const WEBP_QUALITY = 88;
+const WEBP_QUALITY = 75;
 
 export async function loadNodeSkia(): Promise<SkiaApi> {
   await LoadSkiaWeb();
@@ -22,17 +22,12 @@ export function encode(skia: SkiaApi, file: string, { width, height, draw }: Pic
   const surface = skia.Surface.Make(width, height)!;
   draw(skia, surface.getCanvas());
   const image = surface.makeImageSnapshot();
-  const bytes = file.endsWith('.webp') ? image.encodeToBytes(ImageFormat.WEBP, WEBP_QUALITY) : image.encodeToBytes();
+  const bytes = file.endsWith('.webp')
+    ? image.encodeToBytes(ImageFormat.WEBP, WEBP_QUALITY)
+    : image.encodeToBytes();
   image.dispose();
   surface.dispose();
   return bytes;
-}
-
-export function drawAt(canvas: SkCanvas, x: number, y: number, draw: () => void): void {
-  canvas.save();
-  canvas.translate(x, y);
-  draw();
-  canvas.restore();
 }
 
 export function drawLabels(skia: SkiaApi, canvas: SkCanvas, labels: Label[]): void {

@@ -38,7 +38,9 @@ export function still({ animation }: Figure, scheme: Scheme): Layout {
 }
 
 function outputOf<T>(sources: Record<string, T>, toPicture: (source: T) => Picture): Output {
-  const files = Object.fromEntries(Object.entries(sources).map(([file, source]) => [file, toPicture(source)]));
+  const files = Object.fromEntries(
+    Object.entries(sources).map(([file, source]) => [file, toPicture(source)]),
+  );
   return { fingerprint: fingerprintOf(sources), files };
 }
 

@@ -3,8 +3,10 @@ import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 
 import { MOVE_IDS } from '@/domain/moveId';
+import { landmarksOf } from '@/figure/body/landmarks';
 import { clipOf } from '@/figure/clip';
 import type { SkiaApi } from '@/figure/skiaApi';
+import { moves } from '@/localization/en/moves';
 
 import { pictureOf } from './cells';
 import { checkClip, describeFinding, isFault } from './checks';
@@ -13,7 +15,6 @@ import { indexFiles } from './indexFiles';
 import { encode, loadNodeSkia, type Picture } from './nodeSkia';
 import { FINGERPRINTS_FILE, OUTPUTS } from './outputs';
 import { closeUp, contactSheet, filmstrips } from './previews';
-import { landmarksOf } from '@/figure/body/landmarks';
 
 const USAGE = `npm run pictures                          render the committed pictures that are stale
 npm run pictures -- strip <id> [<id>...]  filmstrips and check results
@@ -27,7 +28,9 @@ function write(skia: SkiaApi, file: string, picture: Picture): void {
 }
 
 function renderStale(skia: SkiaApi): void {
-  const before: Record<string, string> = existsSync(FINGERPRINTS_FILE) ? JSON.parse(readFileSync(FINGERPRINTS_FILE, 'utf8')) : {};
+  const before: Record<string, string> = existsSync(FINGERPRINTS_FILE)
+    ? JSON.parse(readFileSync(FINGERPRINTS_FILE, 'utf8'))
+    : {};
   const after: Record<string, string> = {};
   for (const { name, plan } of OUTPUTS) {
     const { fingerprint, files } = plan();
@@ -54,16 +57,18 @@ function renderPose(skia: SkiaApi, id: string, seconds?: string): void {
   const time = Number(seconds ?? figure.animation.poster);
   if (!(time >= 0)) throw new Error(`"${seconds}" is not a number of seconds.`);
   for (const { name, at, radius } of landmarksOf(clipOf(figure.animation).skeletonAt(time))) {
-    console.log(`${name}: [${at.map((value) => value.toFixed(1)).join(', ')}], ${(at[1] - radius).toFixed(1)} off the mat`);
+    console.log(
+      `${name}: [${at.map((value) => value.toFixed(1)).join(', ')}], ${(at[1] - radius).toFixed(1)} off the mat`,
+    );
   }
   write(skia, join(tmpdir(), `pose-${id}.png`), pictureOf(closeUp(figure, time)));
 }
 
 function renderSheet(skia: SkiaApi): void {
-  const moves = MOVE_IDS.flatMap((moveId) =>
-    FIGURES.filter(({ id }) => id === moveId).map((figure) => ({ ...figure, name: moveId })),
+  const named = MOVE_IDS.flatMap((moveId) =>
+    FIGURES.filter(({ id }) => id === moveId).map((figure) => ({ ...figure, name: moves[moveId].name })),
   );
-  write(skia, 'docs/moves.png', pictureOf(contactSheet(moves)));
+  write(skia, 'docs/moves.png', pictureOf(contactSheet(named)));
 }
 
 async function main([command, ...rest]: string[]): Promise<void> {

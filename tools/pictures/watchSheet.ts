@@ -1,10 +1,11 @@
-import { clipOf } from '@/figure/clip';
+import { type Clip, clipOf } from '@/figure/clip';
+import type { Framing } from '@/figure/drawing/framing';
 import type { Animation } from '@/figure/motion/animation';
 
 import { aspectOf, type Layout } from './cells';
 import { LOOKS } from './figures';
 
-export type WatchFrames = {
+type WatchFrames = {
   wide: boolean;
   frames: number;
   columns: number;
@@ -19,14 +20,21 @@ export type WatchFrames = {
 const CELL = { width: 140, wideWidth: 200, height: 108 };
 // Keeps a neighbouring frame from bleeding in when a watch scales the sheet.
 const GUTTER = 1;
+const BELOW_HIPS = 74;
 const COLUMNS = 8;
 const FRAMES_A_SECOND = 15;
-// A watch holds the whole sheet decoded: 5.5 MB at this many wide frames.
-const MAX_FRAMES = 64;
+// A watch holds the whole sheet decoded: 4.8 MB at this many wide frames.
+const MAX_FRAMES = 56;
+
+function watchFraming({ frame }: Clip, { hipsUp }: Animation): Framing {
+  const { mat, bounds } = frame();
+  return { mat, bounds: hipsUp ? { ...bounds, bottom: -BELOW_HIPS } : bounds };
+}
 
 export function watchFrames(animation: Animation): WatchFrames {
-  const { timeline, poster, frame } = clipOf(animation, true);
-  const wide = aspectOf(frame()) > 1.5;
+  const clip = clipOf(animation, true);
+  const { timeline, poster } = clip;
+  const wide = aspectOf(watchFraming(clip, animation)) > 1.5;
   const frames = Math.min(MAX_FRAMES, Math.round(timeline.end * FRAMES_A_SECOND));
   const seconds = timeline.end / frames;
   return {
@@ -45,7 +53,7 @@ export function watchSheet(animation: Animation): Layout {
   const clip = clipOf(animation, true);
   const { frames, columns, cellWidth, cellHeight } = watchFrames(animation);
   const size = { width: cellWidth - 2 * GUTTER, height: cellHeight - 2 * GUTTER };
-  const staging = { ...LOOKS.dark, framing: clip.frame(), size };
+  const staging = { ...LOOKS.dark, framing: watchFraming(clip, animation), size };
   return {
     width: columns * cellWidth,
     height: Math.ceil(frames / columns) * cellHeight,

@@ -39,7 +39,13 @@ export function Figure({ figureId, side, playing, scheme, matColor, style }: Pro
   );
 
   const still = (
-    <Image source={STILLS[figureId]?.[scheme]} contentFit="contain" contentPosition="bottom" accessibilityLabel="" style={[StyleSheet.absoluteFill, side === 'right' && styles.mirrored]} />
+    <Image
+      source={STILLS[figureId]?.[scheme]}
+      contentFit="contain"
+      contentPosition="bottom"
+      accessibilityLabel=""
+      style={[StyleSheet.absoluteFill, side === 'right' && styles.mirrored]}
+    />
   );
   return (
     <View aria-hidden style={[styles.untouchable, style]}>

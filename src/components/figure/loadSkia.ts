@@ -1,3 +1,4 @@
+import wasm from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { Asset } from 'expo-asset';
 
 import type { SkiaApi } from '@/figure/skiaApi';
@@ -6,8 +7,7 @@ let loading: Promise<SkiaApi> | undefined;
 
 async function load(): Promise<SkiaApi> {
   const { LoadSkiaWeb } = await import('@shopify/react-native-skia/lib/module/web');
-  const wasm = Asset.fromModule(require('canvaskit-wasm/bin/full/canvaskit.wasm'));
-  await LoadSkiaWeb({ locateFile: () => wasm.uri });
+  await LoadSkiaWeb({ locateFile: () => Asset.fromModule(wasm).uri });
   // The package binds to CanvasKit as it is imported, so it has to come second.
   return (await import('@shopify/react-native-skia')).Skia;
 }

@@ -1,9 +1,22 @@
 import { type Axes, offset, WORLD } from '../axes';
 import type { ArmValues } from '../motion/poseValues';
-import { along, carried, cross, dot, minus, mix, ramp, scaled, squaredTo, swung, unit, type Vec } from '../vector';
+import {
+  along,
+  carried,
+  cross,
+  dot,
+  minus,
+  mix,
+  ramp,
+  scaled,
+  squaredTo,
+  swung,
+  unit,
+  type Vec,
+} from '../vector';
 import { type Leg, pointOnLeg } from './leg';
-import { aimedReach, type Limb, solveLimb } from './limb';
-import { FOREARM, type Outward, SHOULDER_OUT, UPPER_ARM, WRIST_HEIGHT } from './proportions';
+import { aimedReach, clearOfFloor, type Limb, solveLimb } from './limb';
+import { ELBOW_HEIGHT, FOREARM, type Outward, SHOULDER_OUT, UPPER_ARM, WRIST_HEIGHT } from './proportions';
 import type { Placed, Trunk } from './trunk';
 
 export type Arm = {
@@ -22,7 +35,7 @@ const BONES = { upper: UPPER_ARM, lower: FOREARM };
 const OVERHEAD_LIFT = 3;
 const DOWN: Vec = [0, -1, 0];
 
-/** The sum of every wrist position but the aimed one, each by its share. */
+/** The sum of every wrist position that is given outright, each by its share. */
 function placedWrist({ trunk, leg, otherLeg }: Body, values: ArmValues, outward: Outward): Vec {
   const { floor, pin } = values;
   let sum = scaled([floor[0], WRIST_HEIGHT + floor[1] + values.step, floor[2] * outward], values.floorShare);
@@ -40,36 +53,40 @@ function placedWrist({ trunk, leg, otherLeg }: Body, values: ArmValues, outward:
   return along(sum, [pin[0], pin[1], pin[2] * outward], values.pinShare);
 }
 
-function handAxes(limb: Limb, values: ArmValues, outward: Outward): Axes {
+function handAxes(limb: Limb, values: ArmValues, heading: Vec, outward: Outward): Axes {
   const inward = scaled(cross(limb.lower, limb.lowerOutside), outward);
   const rolled = swung(inward, limb.lowerOutside, values.palm);
-  const heading = swung(WORLD.front, WORLD.left, values.fingersOut * outward);
   // The hand levels out before it lands, or its fingers would go through the mat.
-  const flat = ramp(values.floorShare, 0, 0.85);
+  const flat = ramp(values.floorShare + values.elbowShare, 0, 0.85);
   const front = unit(mix(swung(limb.lower, rolled, values.wrist), heading, flat));
   const palm = squaredTo(mix(swung(rolled, limb.lower, -values.wrist), DOWN, flat), front);
   return { front, up: scaled(palm, -1), left: scaled(cross(front, palm), outward) };
 }
 
 export function solveArm(body: Body, values: ArmValues, outward: Outward): Arm {
-  const { aim, aimShare, shrug, floorShare } = values;
+  const { aim, aimShare, shrug, elbow, elbowShare } = values;
   const { at, axes } = body.trunk.chest;
   const down = scaled(axes.up, -1);
   const out = scaled(axes.left, outward);
-  const elbowFacing = (direction: Vec): Vec => carried(swung(down, out, values.elbowOut), axes.front, direction);
+  const elbowFacing = (direction: Vec): Vec =>
+    carried(swung(down, out, values.elbowOut), axes.front, direction);
 
   const socket = offset(at, axes, shrug[0], shrug[1], (SHOULDER_OUT + shrug[2]) * outward);
   const upperArm = swung(down, swung(axes.front, out, aim[1]), aim[0]);
   const aimed = aimedReach(socket, BONES, upperArm, elbowFacing(upperArm), aim[2]);
-  const wrist = along(placedWrist(body, values, outward), aimed.end, aimShare);
+  const heading = swung(WORLD.front, WORLD.left, values.fingersOut * outward);
+  const elbowOnMat: Vec = [elbow[0], ELBOW_HEIGHT + elbow[1], elbow[2] * outward];
+  const placed = along(placedWrist(body, values, outward), along(elbowOnMat, heading, FOREARM), elbowShare);
+  const flat = values.floorShare + elbowShare;
+  const wrist = clearOfFloor(along(placed, aimed.end, aimShare), flat);
   const direction = unit(minus(wrist, socket));
 
   // The shoulder rides up and in as the arm goes overhead.
   const lift = scaled(along(axes.up, out, -0.5), OVERHEAD_LIFT * ramp(dot(direction, axes.up), 0.25, 1));
   const limb = solveLimb(along(socket, lift, 1), BONES, {
     end: along(wrist, lift, aimShare),
-    pole: mix(elbowFacing(direction), aimed.pole, aimShare),
+    pole: mix(mix(elbowFacing(direction), aimed.pole, aimShare), unit(minus(elbowOnMat, socket)), elbowShare),
   });
-  const curl = values.curl * (1 - floorShare);
-  return { limb, hand: handAxes(limb, values, outward), curl, spread: values.spread, flat: floorShare };
+  const hand = handAxes(limb, values, heading, outward);
+  return { limb, hand, curl: values.curl * (1 - flat), spread: values.spread, flat };
 }

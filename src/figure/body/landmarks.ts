@@ -8,7 +8,11 @@ import type { Skeleton } from './skeleton';
 /** A ball that stands for a part of her: enough to tell how far she extends and what touches the floor. */
 export type Landmark = { name: string; at: Vec; radius: number };
 
-function sideLandmarks(side: string, { limb: leg, foot, toes }: Leg, { limb: arm, hand, curl, flat }: Arm): Landmark[] {
+function sideLandmarks(
+  side: string,
+  { limb: leg, foot, toes }: Leg,
+  { limb: arm, hand, curl, flat }: Arm,
+): Landmark[] {
   const ball = offset(leg.end, foot, BALL.ahead, BALL.radius - ANKLE_HEIGHT, 0);
   const heel = offset(leg.end, foot, HEEL.ahead, HEEL.radius - ANKLE_HEIGHT, 0);
   return [

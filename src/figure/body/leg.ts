@@ -1,8 +1,8 @@
-import { type Axes, leaned } from '../axes';
+import { type Axes, leaned, WORLD } from '../axes';
 import type { LegValues } from '../motion/poseValues';
 import { along, carried, cross, minus, mix, scaled, squaredTo, swung, unit, type Vec } from '../vector';
 import { floorFoot } from './foot';
-import { aimedReach, type Limb, solveLimb } from './limb';
+import { aimedReach, clearOfFloor, type Limb, solveLimb } from './limb';
 import { HIP_OUT, type Outward, SHIN, THIGH } from './proportions';
 import type { Placed } from './trunk';
 
@@ -15,7 +15,7 @@ export function solveLeg(pelvis: Placed, values: LegValues, outward: Outward): L
   const { front } = pelvis.axes;
   const down = scaled(pelvis.axes.up, -1);
   const out = scaled(pelvis.axes.left, outward);
-  const hip = along(pelvis.at, out, HIP_OUT);
+  const hip = along(along(pelvis.at, out, HIP_OUT), WORLD.up, values.hitch);
   const kneeFacing = (direction: Vec): Vec => carried(swung(front, out, values.kneeOut), down, direction);
 
   const thigh = swung(swung(down, front, aim[0]), out, aim[1]);
@@ -24,11 +24,16 @@ export function solveLeg(pelvis: Placed, values: LegValues, outward: Outward): L
   const pinned: Vec = [pin[0], pin[1], pin[2] * outward];
   const end = along(along(scaled(aimed.end, aimShare), pinned, pinShare), planted.ankle, floorShare);
   const pole = mix(kneeFacing(unit(minus(end, hip))), aimed.pole, aimShare);
-  const limb = solveLimb(hip, BONES, { end, pole });
+  const limb = solveLimb(hip, BONES, { end: clearOfFloor(end, floorShare), pole });
 
   const shinUp = scaled(limb.lower, -1);
-  const forward = unit(mix(swung(limb.lowerOutside, limb.lower, values.point), planted.axes.front, floorShare));
-  const up = squaredTo(mix(swung(shinUp, limb.lowerOutside, values.point), planted.axes.up, floorShare), forward);
+  const forward = unit(
+    mix(swung(limb.lowerOutside, limb.lower, values.point), planted.axes.front, floorShare),
+  );
+  const up = squaredTo(
+    mix(swung(shinUp, limb.lowerOutside, values.point), planted.axes.up, floorShare),
+    forward,
+  );
   const foot = { front: forward, up, left: cross(forward, up) };
   return { limb, foot, toes: leaned(foot, -planted.toeBend * floorShare), outward };
 }
@@ -36,7 +41,9 @@ export function solveLeg(pelvis: Placed, values: LegValues, outward: Outward): L
 /** A point beside the leg: [front, down from the hip, out]. */
 export function pointOnLeg({ limb }: Leg, place: Vec, outward: Outward): Vec {
   const onShin = place[1] > THIGH;
-  const centre = onShin ? along(limb.joint, limb.lower, place[1] - THIGH) : along(limb.root, limb.upper, place[1]);
+  const centre = onShin
+    ? along(limb.joint, limb.lower, place[1] - THIGH)
+    : along(limb.root, limb.upper, place[1]);
   const ahead = along(centre, onShin ? limb.lowerOutside : limb.upperOutside, place[0]);
   return along(ahead, cross(limb.upper, limb.upperOutside), place[2] * outward);
 }

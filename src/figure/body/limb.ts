@@ -1,7 +1,7 @@
 import { along, clamp, distance, minus, scaled, squaredTo, swung, unit, type Vec } from '../vector';
 
 /** Where a limb should end, and which way its middle joint should point. */
-export type Reach = { end: Vec; pole: Vec };
+type Reach = { end: Vec; pole: Vec };
 
 export type Limb = {
   root: Vec;
@@ -16,7 +16,11 @@ export type Limb = {
   shortfall: number;
 };
 
-export type Bones = { upper: number; lower: number };
+type Bones = { upper: number; lower: number };
+
+/** Lifts a hand or foot clear as it joins or leaves the floor, so that it lands from above. */
+export const clearOfFloor = (end: Vec, onFloor: number): Vec =>
+  along(end, [0, 7, 0], Math.sqrt(Math.max(0, onFloor * (1 - onFloor))));
 
 export function aimedReach(root: Vec, bones: Bones, direction: Vec, outside: Vec, bend: number): Reach {
   return {

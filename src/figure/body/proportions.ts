@@ -8,9 +8,10 @@ export const SPINE_SEGMENT = 7;
 export const HIP_OUT = 8;
 export const SHOULDER_OUT = 13;
 
-/** Above the floor, with the foot or the hand flat on it. */
+/** Above the floor, with the foot, hand or forearm flat on it. */
 export const ANKLE_HEIGHT = 7;
 export const WRIST_HEIGHT = 3;
+export const ELBOW_HEIGHT = 3.5;
 
 /** The two round pads that a foot rolls on, ahead of the ankle. */
 export const BALL = { ahead: 12, radius: 2.2 };

@@ -54,7 +54,7 @@ function standingHeight(stand: Vec, left: Vec, leg: LegValues, outward: Outward)
 }
 
 function pelvisPoint({ trunk, leftLeg, rightLeg }: PoseValues, loose: Placed[]): Vec {
-  const { stand, pivot, swing } = trunk;
+  const { stand, pivot, swing = 90 } = trunk;
   const swungTo: Vec = [
     pivot[0] + pivot[2] * Math.cos(swing * DEGREE),
     pivot[1] + pivot[2] * Math.sin(swing * DEGREE),
@@ -64,7 +64,10 @@ function pelvisPoint({ trunk, leftLeg, rightLeg }: PoseValues, loose: Placed[]):
   point = along(point, minus(trunk.shoulders, chestOf(loose).at), trunk.shouldersShare);
   if (trunk.standShare === 0) return point;
   const { left } = loose[0]!.axes;
-  const height = Math.min(standingHeight(stand, left, leftLeg, LEFT), standingHeight(stand, left, rightLeg, RIGHT));
+  const height = Math.min(
+    standingHeight(stand, left, leftLeg, LEFT),
+    standingHeight(stand, left, rightLeg, RIGHT),
+  );
   return along(point, [stand[0], height - stand[1], stand[2]], trunk.standShare);
 }
 

@@ -1,5 +1,5 @@
 import type { Arm } from '../body/arm';
-import { along } from '../vector';
+import { along, dot, minus } from '../vector';
 import { type Disc, discsOn } from './camera';
 import { hull, type Outline, tube } from './outline';
 import { shaded, type Shape } from './shape';
@@ -25,27 +25,35 @@ function handOutlines({ camera, grow }: View, { limb, hand, curl, spread, flat }
       at(ahead + reach * Math.cos(bend), -2 * flat - reach * Math.sin(bend), tipAcross, 0.98 + 0.6 * curl),
     ]);
   });
-  const thumbTip = at(7.6 - 1.2 * spread, -1.8 - 2 * curl, 4.1 + 2.9 * spread - 1.8 * curl, 1.1);
+  const thumbTip = at(7.6 - 1.2 * spread, -1.8 - 2 * curl, 4.1 + 2.9 * spread - 2.6 * curl, 1.1);
   return [
     hull([at(0, 0, 0, 2.3), at(6.6, knuckles, 1.9, 1.75), at(6, knuckles, -1.85, 1.75)]),
-    tube([at(2.6, -0.8, 1.3, 1.9), thumbTip]),
+    tube([at(2.6, -0.8, 1.3 - 0.5 * curl, 1.9), thumbTip]),
     ...fingers,
   ];
 }
 
 export function sleeveOutline({ camera, grow }: View, { limb }: Arm): Outline {
-  const at = (length: number, radius: number): Disc => camera.disc(along(limb.root, limb.upper, length), radius + grow);
-  return tube([at(0, 4.8), at(6, 5), at(12.5, 4.7)], 'joined', 'cut');
+  const at = (length: number, radius: number): Disc =>
+    camera.disc(along(limb.root, limb.upper, length), radius + grow);
+  return tube([at(0.3, 4.65), at(5.5, 5), at(12.5, 4.6)], 'joined', 'cut');
 }
 
 export function armShapes(view: View, arm: Arm, sleeve: Outline, far: boolean): Shape[] {
   const { camera, grow } = view;
   const { root, joint, end, upper, lower } = arm.limb;
   const elbow = jointDisc(view, arm.limb, 3.5);
-  const skin = [
-    tube([camera.disc(along(root, upper, 9), 4.15 + grow), camera.disc(along(root, upper, 17), 4.05 + grow), elbow]),
-    tube([elbow, camera.disc(along(joint, lower, 8), 3.65 + grow), camera.disc(end, 2.25 + grow)]),
-    ...handOutlines(view, arm),
-  ];
-  return [...shaded(far ? 'farSkin' : 'skin', skin), ...shaded(far ? 'farTop' : 'top', [sleeve])];
+  const upperArm = tube([camera.disc(along(root, upper, 10), 4.25 + grow), elbow]);
+  const forearm = [elbow, camera.disc(along(joint, lower, 8), 3.65 + grow), camera.disc(end, 2.25 + grow)];
+  const hand = handOutlines(view, arm);
+  const skin = far ? 'farSkin' : 'skin';
+  const clothing = shaded(far ? 'farTop' : 'top', [sleeve]);
+  const foldsOverSleeve = dot(upper, lower) < 0.3 && dot(minus(end, root), camera.near) > 8;
+  return foldsOverSleeve
+    ? [
+        ...shaded(skin, [upperArm, tube(forearm)]),
+        ...clothing,
+        ...shaded(skin, [tube(forearm, 'joined'), ...hand]),
+      ]
+    : [...shaded(skin, [upperArm, tube(forearm), ...hand]), ...clothing];
 }

@@ -1,4 +1,3 @@
-import { offset } from '../axes';
 import type { Placed } from '../body/trunk';
 import type { Animation } from '../motion/animation';
 import { DEGREE, type Vec } from '../vector';
@@ -14,7 +13,7 @@ export type Camera = {
   disc: (at: Vec, radius: number) => Disc;
 };
 
-export type DiscAt = (x: number, y: number, z: number, radius: number) => Disc;
+type DiscAt = (front: number, up: number, left: number, radius: number) => Disc;
 
 export function cameraOf([yaw, pitch]: Animation['camera']): Camera {
   const [sinYaw, cosYaw] = [Math.sin(yaw * DEGREE), Math.cos(yaw * DEGREE)];
@@ -33,5 +32,13 @@ export function cameraOf([yaw, pitch]: Animation['camera']): Camera {
 
 /** Projects balls that are given in one body part's own axes. */
 export function discsOn(camera: Camera, { at, axes }: Placed, grow = 0): DiscAt {
-  return (x, y, z, radius) => camera.disc(offset(at, axes, x, y, z), radius + grow);
+  const { x: atX, y: atY } = camera.disc(at, 0);
+  const { x: frontX, y: frontY } = camera.disc(axes.front, 0);
+  const { x: upX, y: upY } = camera.disc(axes.up, 0);
+  const { x: leftX, y: leftY } = camera.disc(axes.left, 0);
+  return (front, up, left, radius) => ({
+    x: atX + frontX * front + upX * up + leftX * left,
+    y: atY + frontY * front + upY * up + leftY * left,
+    r: radius + grow,
+  });
 }

@@ -14,35 +14,74 @@ type OnFace = (left: number, up: number, radius?: number) => Disc;
 const EYE = { left: 24, up: -1.3 };
 
 function oval(at: OnFace, left: number, up: number, halfAngle: number, halfHeight: number): Outline {
-  return loop([at(left - halfAngle, up), at(left, up + halfHeight), at(left + halfAngle, up), at(left, up - halfHeight)]);
+  return loop([
+    at(left - halfAngle, up),
+    at(left, up + halfHeight),
+    at(left + halfAngle, up),
+    at(left, up - halfHeight),
+  ]);
 }
 
-function eyeShapes(at: OnFace, side: number, { mood, eyesOpen }: Expression, small: boolean, opacity: number): Shape[] {
+function eyeShapes(
+  at: OnFace,
+  side: number,
+  { mood, eyesOpen }: Expression,
+  small: boolean,
+  opacity: number,
+): Shape[] {
   const left = EYE.left * side;
   const { up } = EYE;
   if (mood !== 'smile' || eyesOpen < 0.35) {
     const arch = mood === 'joy' ? 0.9 : -0.9;
-    return [line('eye', at(left - 9, up - 0.1), at(left, up + arch, small ? 0.5 : 0.3), at(left + 9, up - 0.1), opacity)];
+    return [
+      line(
+        'eye',
+        at(left - 9, up - 0.1),
+        at(left, up + arch, small ? 0.5 : 0.3),
+        at(left + 9, up - 0.1),
+        opacity,
+      ),
+    ];
   }
   const eye = flat('eye', [oval(at, left, up, small ? 8 : 6.8, 1.6 * eyesOpen)], opacity);
   if (small) return [eye];
   const lid = up + 1.35 * eyesOpen;
   return [
     eye,
-    line('eye', at(left, lid), at(left + 5.5 * side, lid - 0.45, 0.22), at(left + 10.5 * side, lid - 0.25), opacity),
+    line(
+      'eye',
+      at(left, lid),
+      at(left + 5.5 * side, lid - 0.45, 0.22),
+      at(left + 10.5 * side, lid - 0.25),
+      opacity,
+    ),
     flat('white', [circle(at(left - 2, up + 0.55 * eyesOpen, 0.42 * eyesOpen))], opacity),
   ];
 }
 
-function mouthShapes(at: OnFace, mood: Mood): Shape[] {
-  if (mood === 'calm') return [line('mouth', at(-14, -6.5), at(0, -7.4, 0.3), at(14, -6.5))];
-  const [width, bottom] = mood === 'joy' ? [20, -9.5] : [18, -8.4];
+/** `open` falls to 0 in profile, where an open smile would be a speck of teeth. */
+function mouthShapes(at: OnFace, mood: Mood, open: number, nearSide: number): Shape[] {
+  const [near, far] = [25 - 8 * open, -17 * open];
+  const onSmile = (angle: number): Disc => at(angle * nearSide, -7.3 + (angle / near) ** 2, 0.27);
+  const closed = line('mouth', onSmile(far), onSmile((near + far) / 2), onSmile(near));
+  if (mood === 'calm' || open === 0) return [closed];
+  const width = mood === 'joy' ? 20 : 18;
+  const bottom = -7.5 - open * (mood === 'joy' ? 2 : 0.9);
   const lips = (halfAngle: number, top: number, low: number): Outline => {
     const [right, left] = [at(-halfAngle, top), at(halfAngle, top)];
     const cheek = top + 0.72 * (low - top);
-    return loop([right, right, at(0, top - 0.25), left, left, at(0.6 * halfAngle, cheek), at(0, low), at(-0.6 * halfAngle, cheek)]);
+    return loop([
+      right,
+      right,
+      at(0, top - 0.85 + 0.6 * open),
+      left,
+      left,
+      at(0.6 * halfAngle, cheek),
+      at(0, low),
+      at(-0.6 * halfAngle, cheek),
+    ]);
   };
-  return [flat('mouth', [lips(width, -6.1, bottom)]), flat('white', [lips(width - 4, -6.4, -7.35)])];
+  return [flat('mouth', [lips(width, -6.1, bottom)]), flat('white', [lips(width - 4, -6.4, -7.35)], open)];
 }
 
 export function faceShapes({ camera, small }: View, head: Placed, expression: Expression): Shape[] {
@@ -50,7 +89,7 @@ export function faceShapes({ camera, small }: View, head: Placed, expression: Ex
   const onHead = discsOn(camera, head);
   const at: OnFace = (left, up, radius = 0) => {
     // What has turned out of sight waits at the edge of her face.
-    const angle = clamp(left, facing - 82, facing + 82) * DEGREE;
+    const angle = clamp(left, facing - 78, facing + 78) * DEGREE;
     const belowEyes = Math.max(0, -1.5 - up);
     const girth = 10 - 0.05 * belowEyes * belowEyes - 0.1 * belowEyes;
     return onHead(0.26 * belowEyes + girth * Math.cos(angle), up, girth * Math.sin(angle), radius);
@@ -68,7 +107,10 @@ export function faceShapes({ camera, small }: View, head: Placed, expression: Ex
       flat('cheek', [oval(at, 40 * side, -4.6, 12, 1.3)], blush),
     );
   }
-  if (small || Math.abs(facing) > 100) return shapes;
-  const nose = line('skinRim', at(-5, -4), at(0, -4.5, 0.3), at(5, -4), 1 - ramp(Math.abs(facing), 45, 65));
-  return [...shapes, nose, ...mouthShapes(at, expression.mood)];
+  if (Math.abs(facing) > 100) return shapes;
+  const frontal = 1 - ramp(Math.abs(facing), 42, 58);
+  const mouth = mouthShapes(at, small ? 'calm' : expression.mood, frontal, facing < 0 ? -1 : 1);
+  if (small) return [...shapes, ...mouth];
+  const nose = line('skinRim', at(-5, -4), at(0, -4.5, 0.3), at(5, -4), frontal);
+  return [...shapes, nose, ...mouth];
 }

@@ -1,5 +1,5 @@
-import type { Landmark } from '../body/landmarks';
 import type { Camera, Disc } from './camera';
+import type { Landmark } from '../body/landmarks';
 
 export type Box = { left: number; top: number; right: number; bottom: number };
 
@@ -26,9 +26,13 @@ function boxAround(discs: Disc[]): Box {
 export function framingOf(camera: Camera, landmarks: Landmark[], small: boolean): Framing {
   const body = boxAround(landmarks.map(({ at, radius }) => camera.disc(at, radius + AIR)));
   const contacts = boxAround(
-    landmarks.filter(({ at, radius }) => at[1] - radius < NEAR_FLOOR).map(({ at }) => camera.disc([at[0], 0, at[2]], 0)),
+    landmarks
+      .filter(({ at, radius }) => at[1] - radius < NEAR_FLOOR)
+      .map(({ at }) => camera.disc([at[0], 0, at[2]], 0)),
   );
-  const margin = small ? 9 : Math.max(15, (88 - contacts.right + contacts.left) / 2);
+  const margin = small
+    ? 9
+    : Math.max(14 + 0.6 * (contacts.bottom - contacts.top), (88 - contacts.right + contacts.left) / 2);
   const mat = {
     left: contacts.left - margin,
     right: contacts.right + margin,

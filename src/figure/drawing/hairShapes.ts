@@ -17,16 +17,16 @@ function bearing(left: number, up: number): Vec {
 // From the nape, past her right ear, up to a parting over her left eye, and round again.
 // prettier-ignore
 const HAIRLINE = [
-  bearing(180, -56), bearing(-140, -52), bearing(-106, -38), bearing(-88, -18), bearing(-70, -14), bearing(-70, -14),
-  bearing(-52, 3), bearing(-16, 15), bearing(17, 35), bearing(17, 35), bearing(37, 14), bearing(57, 1),
-  bearing(70, -14), bearing(70, -14), bearing(88, -18), bearing(106, -38), bearing(140, -52),
+  bearing(180, -72), bearing(-130, -68), bearing(-88, -50), bearing(-78, -22), bearing(-68, -7),
+  bearing(-49, 3), bearing(-14, 15), bearing(15, 33), bearing(15, 33), bearing(33, 15), bearing(53, 1),
+  bearing(68, -7), bearing(78, -22), bearing(88, -50), bearing(130, -68),
 ];
 const SHINES = [
-  [bearing(-2, 44), bearing(-30, 35), bearing(-52, 21)],
+  [bearing(-2, 42), bearing(-26, 32), bearing(-46, 22)],
   [bearing(42, 38), bearing(62, 30), bearing(84, 27)],
 ] as const;
 
-const scalpOf = ({ at, axes }: Placed): Placed => ({ at: offset(at, axes, -0.5, 0.9, 0), axes });
+const scalpOf = ({ at, axes }: Placed): Placed => ({ at: offset(at, axes, -1.1, 1.2, 0), axes });
 
 /** The visible part of a ball above the hairline: the hairline where it shows, closed along the ball's edge. */
 function capOutline(camera: Camera, scalp: Placed): Outline {
@@ -59,7 +59,9 @@ function capOutline(camera: Camera, scalp: Placed): Outline {
         ? { x: centre.x + RADIUS * point[0], y: centre.y + RADIUS * point[1], r: 0 }
         : onEdge(Math.atan2(point[1], point[0])),
     );
-  const edge = [0, 0, 0.05, 0.2, 0.35, 0.5, 0.65, 0.8, 0.95, 1, 1].map((share) => onEdge(leaves + share * sweep));
+  const edge = [0, 0, 0.05, 0.2, 0.35, 0.5, 0.65, 0.8, 0.95, 1, 1].map((share) =>
+    onEdge(leaves + share * sweep),
+  );
   return loop([...hairline, ...edge]);
 }
 
@@ -67,9 +69,9 @@ function capOutline(camera: Camera, scalp: Placed): Outline {
 export function backHairShapes({ camera }: View, head: Placed, sway: Vec): Shape[] {
   const trailing = (share: number): Placed => ({ at: along(head.at, sway, share), axes: head.axes });
   return [
-    ...shaded('hair', [circle(discsOn(camera, trailing(1))(-5.6, 14.9, 0, 5.6))]),
-    flat('tie', [circle(discsOn(camera, trailing(0.25))(-3.2, 8.6, 0, 5.3))]),
-    flat('hairRim', [circle(discsOn(camera, head)(-0.5, 1.1, 0, 11.3))]),
+    ...shaded('hair', [circle(discsOn(camera, trailing(1))(-6, 15, 0, 5.7))]),
+    flat('tie', [circle(discsOn(camera, trailing(0.25))(-3.8, 8.8, 0, 5.3))]),
+    flat('hair', [circle(camera.disc(scalpOf(head).at, RADIUS))]),
   ];
 }
 
@@ -81,7 +83,11 @@ export function frontHairShapes({ camera, small }: View, head: Placed): Shape[] 
   const at = (point: Vec): Disc => onScalp(RADIUS * point[0], RADIUS * point[1], RADIUS * point[2], 0.42);
   for (const shine of SHINES) {
     const middle = shine[1];
-    const opacity = ramp(dot(offset(ZERO, head.axes, middle[0], middle[1], middle[2]), camera.near), 0.45, 0.7);
+    const opacity = ramp(
+      dot(offset(ZERO, head.axes, middle[0], middle[1], middle[2]), camera.near),
+      0.45,
+      0.7,
+    );
     if (opacity > 0) shapes.push(line('hairShine', at(shine[0]), at(middle), at(shine[2]), opacity));
   }
   return shapes;
@@ -89,10 +95,17 @@ export function frontHairShapes({ camera, small }: View, head: Placed): Shape[] 
 
 /** A loose lock before each ear, which hangs with gravity and swings as she moves. */
 export function lockShape({ camera }: View, head: Placed, side: number, sway: Vec, opacity: number): Shape {
-  const root = offset(head.at, head.axes, 4.6, 0.6, 9.6 * side);
-  const hang = mix([0, 1, 0], head.axes.up, 0.62);
+  const root = offset(head.at, head.axes, 4, 3.4, 9.3 * side);
+  const hang = mix([0, 1, 0], head.axes.up, 0.78);
   const at = (length: number, trail: number, aside: number): Disc =>
-    camera.disc(offset(along(along(root, hang, -length), sway, trail), head.axes, -aside, 0, aside * side), 0);
-  const tip = at(9.4, 1, -0.7);
-  return flat('hair', [loop([at(0, 0, -0.8), at(5, 0.35, 0), tip, tip, at(5.4, 0.35, 0.95), at(0, 0, 0.9)])], opacity);
+    camera.disc(
+      offset(along(along(root, hang, -length), sway, trail), head.axes, -aside, 0, aside * side),
+      0,
+    );
+  const tip = at(12.4, 1, -0.3);
+  return flat(
+    'hair',
+    [loop([at(0, 0, -1), at(6, 0.25, -0.4), tip, tip, at(7.4, 0.35, 0.85), at(0, 0, 1)])],
+    opacity,
+  );
 }

@@ -16,21 +16,21 @@ export function neckShapes({ camera, grow }: View, { spine, neckTop, head }: Tru
   const collar = (turn: number): Disc => {
     const cos = Math.cos(facing + turn);
     const scoop = ((1 + cos) / 2) ** 2;
-    return onBase(4.6 * cos + 1.9 * scoop, 3 - 6.2 * scoop, 6.5 * Math.sin(facing + turn), 0);
+    return onBase(4.2 * cos + 2.2 * scoop, 2.9 - 6.2 * scoop, 6 * Math.sin(facing + turn), 0);
   };
   const onNeck = (turn: number, height: number): Disc => {
     const at = discsOn(camera, { at: mix(base.at, neckTop, height), axes: base.axes });
     return at(radius * Math.cos(facing + turn), 0, radius * Math.sin(facing + turn), 0);
   };
-  const underJaw = (turn: number): Disc => onNeck(turn, 0.72 - 0.36 * Math.cos(facing + turn));
-  const band = (lower: (turn: number) => Disc, top: number): Disc[] => {
-    const corners = [lower(-QUARTER), onNeck(-QUARTER, top), onNeck(QUARTER, top), lower(QUARTER)];
-    return [lower(QUARTER / 2), lower(0), lower(-QUARTER / 2), ...corners.flatMap((corner) => [corner, corner])];
+  const underJaw = (turn: number): Disc => onNeck(turn, 0.84 - 0.4 * Math.cos(facing + turn));
+  const band = (lower: (turn: number) => Disc, waist: number): Disc[] => {
+    const side = (turn: number): Disc[] => [lower(turn), lower(turn), onNeck(turn, waist), onNeck(turn, 1.5)];
+    return [lower(QUARTER / 2), lower(0), lower(-QUARTER / 2), ...side(-QUARTER), ...side(QUARTER).reverse()];
   };
 
-  const top = camera.disc(neckTop, radius);
+  const underSkull = tube([camera.disc(mix(neckTop, head.at, 0.25), radius), camera.disc(head.at, 5)]);
   return [
-    flat('skin', [loop(band(collar, 0.6)), tube([camera.disc(mix(base.at, neckTop, 0.6), radius), top])]),
-    flat('skinRim', [loop(band(underJaw, 1.1)), tube([camera.disc(mix(neckTop, head.at, 0.2), radius), camera.disc(head.at, 5)])]),
+    flat('skin', [loop(band(collar, 0.74))]),
+    flat('skinRim', [loop(band(underJaw, 1.25)), underSkull]),
   ];
 }

@@ -2,7 +2,7 @@ import { clamp } from '../vector';
 import type { Disc } from './camera';
 
 /** A point that an outline passes through, with its outward normal. */
-export type Edge = {
+type Edge = {
   x: number;
   y: number;
   nx: number;
@@ -14,14 +14,21 @@ export type Edge = {
 /** All outlines wind the same way, so that overlaps within one path never become holes. */
 export type Outline = Edge[];
 
-export type End = 'round' | 'joined' | 'cut';
+type End = 'round' | 'joined' | 'cut';
 
 const TURN = 2 * Math.PI;
+const { acos, atan2, cos, sin, sqrt } = Math;
+
+function gap(from: Disc, to: Disc): number {
+  const dx = to.x - from.x;
+  const dy = to.y - from.y;
+  return sqrt(dx * dx + dy * dy);
+}
 
 /** The light comes from the upper right: the rim is a hairline there and a crescent opposite. */
 function rimWidth(radius: number, nx: number, ny: number): number {
   const away = 0.75 * ny - 0.66 * nx;
-  return away > 0 ? 0.24 + 0.2 * radius * away : 0.24;
+  return away > 0 ? 0.3 + 0.19 * radius * away : 0.3;
 }
 
 function edgeOf(disc: Disc, nx: number, ny: number): Edge {
@@ -38,7 +45,7 @@ export function tube(discs: readonly Disc[], start: End = 'round', end: End = 'r
   const last = discs.length - 1;
   const from = discs[0]!;
   const to = discs[last]!;
-  const length = Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+  const length = gap(from, to);
   if (length <= Math.abs(from.r - to.r) + 0.01) return circle(from.r > to.r ? from : to);
   const ux = (to.x - from.x) / length;
   const uy = (to.y - from.y) / length;
@@ -51,7 +58,7 @@ export function tube(discs: readonly Disc[], start: End = 'round', end: End = 'r
     const after = discs[index < last ? index + 1 : last]!;
     const run = (after.x - before.x) * ux + (after.y - before.y) * uy;
     const taper = clamp((before.r - after.r) / run, -0.97, 0.97);
-    const side = Math.sqrt(1 - taper * taper);
+    const side = sqrt(1 - taper * taper);
     outline[index + 1] = edgeOf(discs[index]!, taper * ux + side * uy, taper * uy - side * ux);
     outline[2 * last + 3 - index] = edgeOf(discs[index]!, taper * ux - side * uy, taper * uy + side * ux);
   }
@@ -73,16 +80,17 @@ export function tube(discs: readonly Disc[], start: End = 'round', end: End = 'r
 export function hull(discs: readonly Disc[]): Outline {
   let current = discs.reduce((best, disc) => (disc.x + disc.r > best.x + best.r ? disc : best));
   const outline: Outline = [];
-  for (let angle = 0; angle < TURN; ) {
+  for (let angle = 0; angle < TURN;) {
     let next = current;
     let leaveAt = TURN;
     for (let index = 0; index < discs.length; index++) {
       const disc = discs[index]!;
+      if (disc === current) continue;
       const dx = disc.x - current.x;
       const dy = disc.y - current.y;
-      const lean = (current.r - disc.r) / Math.sqrt(dx * dx + dy * dy);
-      if (!(Math.abs(lean) < 1)) continue;
-      const tangent = (Math.atan2(dy, dx) - Math.acos(lean) + 2 * TURN + 1e-7) % TURN;
+      const lean = (current.r - disc.r) / sqrt(dx * dx + dy * dy);
+      if (!(lean > -1 && lean < 1)) continue;
+      const tangent = (atan2(dy, dx) - acos(lean) + 2 * TURN + 1e-7) % TURN;
       if (tangent >= angle - 1e-9 && tangent < leaveAt) {
         leaveAt = tangent;
         next = disc;
@@ -91,7 +99,7 @@ export function hull(discs: readonly Disc[]): Outline {
     const pieces = Math.ceil((leaveAt - angle) / 1.9) || 1;
     for (let piece = 0; piece <= pieces; piece++) {
       const normal = angle + ((leaveAt - angle) * piece) / pieces;
-      outline.push(edgeOf(current, Math.cos(normal), Math.sin(normal)));
+      outline.push(edgeOf(current, cos(normal), sin(normal)));
     }
     angle = leaveAt;
     current = next;
@@ -108,14 +116,15 @@ export function loop(points: readonly Disc[]): Outline {
     area += points[index]!.x * next.y - next.x * points[index]!.y;
   }
   const wound = area < 0 ? [...points].reverse() : points;
-  return wound.map(({ x, y, r }, index) => {
+  return wound.map((point, index) => {
+    const { x, y, r } = point;
     const before = wound[(index + count - 1) % count]!;
     const after = wound[(index + 1) % count]!;
-    const entering = Math.sqrt((x - before.x) ** 2 + (y - before.y) ** 2) + 0.05;
-    const leaving = Math.sqrt((after.x - x) ** 2 + (after.y - y) ** 2) + 0.05;
+    const entering = gap(before, point) + 0.05;
+    const leaving = gap(point, after) + 0.05;
     const dx = (x - before.x) / entering + (after.x - x) / leaving;
     const dy = (y - before.y) / entering + (after.y - y) / leaving;
-    const length = Math.sqrt(dx * dx + dy * dy) || 1;
+    const length = sqrt(dx * dx + dy * dy) || 1;
     const nx = dy / length;
     const ny = -dx / length;
     return { x, y, nx, ny, rim: r > 0 ? rimWidth(r, nx, ny) : 0 };

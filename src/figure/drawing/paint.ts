@@ -11,7 +11,13 @@ import type { Shape } from './shape';
 const STROKE: PaintStyle.Stroke = 1;
 const ROUND: StrokeCap.Round = 1;
 
-export type Staging = { framing: Framing; size: SkSize; palette: Palette; matColor: string; mirrored?: boolean };
+export type Staging = {
+  framing: Framing;
+  size: SkSize;
+  palette: Palette;
+  matColor: string;
+  mirrored?: boolean;
+};
 
 export function roundPen(skia: SkiaApi): SkPaint {
   const pen = skia.Paint();
@@ -20,7 +26,7 @@ export function roundPen(skia: SkiaApi): SkPaint {
   return pen;
 }
 
-export function paintShapes(skia: SkiaApi, canvas: SkCanvas, shapes: Shape[], palette: Palette): void {
+function paintShapes(skia: SkiaApi, canvas: SkCanvas, shapes: Shape[], palette: Palette): void {
   const brush = skia.Paint();
   const pen = roundPen(skia);
   for (const { tone, path: commands, opacity, width } of shapes) {

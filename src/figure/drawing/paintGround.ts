@@ -1,6 +1,7 @@
 import type { SkCanvas, TileMode } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../skiaApi';
+import { clamp } from '../vector';
 import { type Box, MAT_THICKNESS } from './framing';
 import type { Shadow } from './scene';
 
@@ -22,7 +23,13 @@ function matOutline({ left, top, right, bottom }: Box): string {
   ].join('');
 }
 
-export function paintGround(skia: SkiaApi, canvas: SkCanvas, mat: Box, color: string, shadows: Shadow[]): void {
+export function paintGround(
+  skia: SkiaApi,
+  canvas: SkCanvas,
+  mat: Box,
+  color: string,
+  shadows: Shadow[],
+): void {
   const paint = skia.Paint();
   const face = skia.Color(color);
   const path = skia.Path.MakeFromSVGString(matOutline(mat))!;
@@ -42,7 +49,8 @@ export function paintGround(skia: SkiaApi, canvas: SkCanvas, mat: Box, color: st
     canvas.save();
     canvas.translate(x, y);
     // A shadow keeps to the mat.
-    canvas.scale(Math.max(0, Math.min(r, x - mat.left - 3, mat.right - x - 3)), 2 + r / 8);
+    const room = Math.min(x - mat.left, mat.right - x) - SLANT * (mat.bottom - y);
+    canvas.scale(clamp(room, 0, r), 2 + r / 8);
     canvas.drawCircle(0, 0, 1, paint);
     canvas.restore();
   }

@@ -4,7 +4,7 @@ export type Material = 'skin' | 'farSkin' | 'top' | 'farTop' | 'leggings' | 'far
 
 const FEATURES = { tie: '#FFC24B', eye: '#2E1714', white: '#FFFFFF', mouth: '#7E2A27' };
 
-/** Every material keeps 3:1 against the stage of its scheme. */
+/** Every material keeps 3:1 against the backdrops of its scheme, and its outline against the floor too. */
 export const PALETTES = {
   light: {
     ...FEATURES,
@@ -20,17 +20,17 @@ export const PALETTES = {
     leggingsRim: '#474DB8',
     farLeggings: '#454BB2',
     farLeggingsRim: '#383D99',
-    hair: '#5E2C1C',
-    hairRim: '#472014',
-    hairShine: '#82432B',
+    hair: '#74321A',
+    hairRim: '#5A2512',
+    hairShine: '#9A4C2A',
     brow: '#472014',
-    cheek: '#D2604A',
+    cheek: '#DE5F4C',
   },
   dark: {
     ...FEATURES,
-    skin: '#E8A67B',
-    skinRim: '#CD875E',
-    farSkin: '#CD875E',
+    skin: '#E2A074',
+    skinRim: '#C88459',
+    farSkin: '#C88459',
     farSkinRim: '#B8744E',
     top: '#2CC7B0',
     topRim: '#1BA794',
@@ -40,7 +40,7 @@ export const PALETTES = {
     leggingsRim: '#6F77E2',
     farLeggings: '#6D75DF',
     farLeggingsRim: '#5D64CB',
-    hair: '#BE6538',
+    hair: '#C46333',
     hairRim: '#9C4C29',
     hairShine: '#D98450',
     brow: '#7A3A20',

@@ -10,50 +10,71 @@ const MOVE = 0;
 const QUAD = 2;
 const CUBIC = 4;
 
-/** How much of the rim is left out, where it shows and where it is hidden by a join. */
-function trace(outlines: readonly Outline[], shown: number, hidden: number): number[][] {
-  const path: number[][] = [];
-  for (let which = 0; which < outlines.length; which++) {
-    const outline = outlines[which]!;
-    let fromX = 0;
-    let fromY = 0;
-    let fromNx = 0;
-    let fromNy = 0;
-    for (let index = -1; index < outline.length; index++) {
-      const edge = outline[index < 0 ? outline.length - 1 : index]!;
-      const { nx, ny, rim } = edge;
-      const inset = rim < 0 ? -rim * hidden : rim * shown;
-      const x = inset === 0 ? edge.x : edge.x - nx * inset;
-      const y = inset === 0 ? edge.y : edge.y - ny * inset;
-      if (index < 0) {
-        path.push([MOVE, x, y]);
-      } else {
-        const dx = x - fromX;
-        const dy = y - fromY;
-        // Handles of this length make the cubic a circular arc.
-        const handle = Math.sqrt(dx * dx + dy * dy) / (1.5 + Math.sqrt(1.125 * Math.abs(1 + nx * fromNx + ny * fromNy)));
-        path.push([CUBIC, fromX - fromNy * handle, fromY + fromNx * handle, x + ny * handle, y - nx * handle, x, y]);
-      }
-      fromX = x;
-      fromY = y;
-      fromNx = nx;
-      fromNy = ny;
+// At a join the silhouette shrinks this many rims, to hide under the lit surface.
+const TUCKED = 2.2;
+const { sqrt } = Math;
+
+/** Adds an outline's silhouette to one path and its lit surface to another. Most of a frame is spent here. */
+function trace(outline: Outline, silhouette: number[][], lit?: number[][]): void {
+  const count = outline.length;
+  let fromX = 0;
+  let fromY = 0;
+  let fromLitX = 0;
+  let fromLitY = 0;
+  let fromNx = 0;
+  let fromNy = 0;
+  for (let index = 0; index <= count; index++) {
+    const edge = outline[index === count ? 0 : index]!;
+    const { nx, ny, rim } = edge;
+    let { x, y } = edge;
+    const rimX = nx * rim;
+    const rimY = ny * rim;
+    const litX = rim < 0 ? x + rimX : x - rimX;
+    const litY = rim < 0 ? y + rimY : y - rimY;
+    if (rim < 0 && lit) {
+      x += rimX * TUCKED;
+      y += rimY * TUCKED;
     }
+    if (index === 0) {
+      silhouette.push([MOVE, x, y]);
+      lit?.push([MOVE, litX, litY]);
+    } else {
+      const dx = lit ? litX - fromLitX : x - fromX;
+      const dy = lit ? litY - fromLitY : y - fromY;
+      // Handles of this length make the cubic a circular arc.
+      const handle = sqrt(dx * dx + dy * dy) / (1.5 + sqrt(1.126 + 1.125 * (nx * fromNx + ny * fromNy)));
+      const outX = fromNy * handle;
+      const outY = fromNx * handle;
+      const inX = ny * handle;
+      const inY = nx * handle;
+      silhouette.push([CUBIC, fromX - outX, fromY + outY, x + inX, y - inY, x, y]);
+      lit?.push([CUBIC, fromLitX - outX, fromLitY + outY, litX + inX, litY - inY, litX, litY]);
+    }
+    fromX = x;
+    fromY = y;
+    fromLitX = litX;
+    fromLitY = litY;
+    fromNx = nx;
+    fromNy = ny;
   }
-  return path;
 }
 
-export const flat = (tone: Tone, outlines: readonly Outline[], opacity?: number): Shape => ({
-  tone,
-  path: trace(outlines, 0, 0),
-  opacity,
-});
+export function flat(tone: Tone, outlines: readonly Outline[], opacity?: number): Shape {
+  const path: number[][] = [];
+  outlines.forEach((outline) => trace(outline, path));
+  return { tone, path, opacity };
+}
 
 /** The outlines as one rounded form: a darker silhouette under the lit surface. */
-export const shaded = (material: Material, outlines: readonly Outline[]): Shape[] => [
-  { tone: `${material}Rim`, path: trace(outlines, 0, 2.2) },
-  { tone: material, path: trace(outlines, 1, 1) },
-];
+export function shaded(material: Material, outlines: readonly Outline[], opacity?: number): Shape[] {
+  const silhouette: number[][] = [];
+  const lit: number[][] = [];
+  outlines.forEach((outline) => trace(outline, silhouette, lit));
+  return [
+    { tone: `${material}Rim`, path: silhouette, opacity },
+    { tone: material, path: lit, opacity },
+  ];
+}
 
 /** A line that curves through `middle`. */
 export const line = (tone: Tone, from: Disc, middle: Disc, to: Disc, opacity?: number): Shape => ({

@@ -1,10 +1,10 @@
 import type { Arm } from '../body/arm';
 import type { Skeleton } from '../body/skeleton';
 import type { Placed } from '../body/trunk';
-import { dot } from '../vector';
+import { along, dot, mix } from '../vector';
 import { type Disc, discsOn } from './camera';
 import { neckShapes } from './neckShapes';
-import { hull, loop, type Outline } from './outline';
+import { hull, loop, type Outline, tube } from './outline';
 import { flat, shaded, type Shape } from './shape';
 import type { View } from './view';
 
@@ -15,12 +15,14 @@ const SECTIONS = [
   { front: 8.7, back: 7.7, side: 11.4, breath: 0.6, belly: 1 },
   { front: 9.8, back: 8.4, side: 11.8, breath: 1, belly: 0.45 },
   { front: 12.1, back: 9, side: 12.8, breath: 1, belly: 0 },
-  { front: 9, back: 8.6, side: 12.4, breath: 0.8, belly: 0 },
-  { front: 3.8, back: 5.4, side: 6, breath: 0, belly: 0 },
+  { front: 9.8, back: 8.6, side: 12.4, breath: 0.8, belly: 0 },
+  { front: 4.4, back: 5.4, side: 6, breath: 0, belly: 0 },
 ];
 const HEM = 2;
 const BREATH_DEPTH = 0.9;
 
+/** Left, then right. From the side, only the left ones join on the viewer's side of her. */
+type Joins = { sideOn: boolean; thighs: Outline[]; sleeves: Outline[] };
 export type Swell = { breath: number; belly: number };
 /** Where a cross-section meets the silhouette on either hand, and its point nearest to the viewer. */
 type Slice = { first: Disc; second: Disc; nearest: Disc };
@@ -32,7 +34,10 @@ function sliceOf({ camera, grow }: View, joint: Placed, index: number, swell: Sw
   const depth = (front + section.back + grow) / 2;
   const width = section.side + 0.4 * breath + grow / 2;
   const centre = (front - section.back) / 2;
-  const facing = Math.atan2(dot(camera.near, joint.axes.left) * depth, dot(camera.near, joint.axes.front) * width);
+  const facing = Math.atan2(
+    dot(camera.near, joint.axes.left) * depth,
+    dot(camera.near, joint.axes.front) * width,
+  );
   const cos = Math.cos(facing);
   const sin = Math.sin(facing);
   const at = discsOn(camera, joint);
@@ -50,9 +55,11 @@ function underHem(end: Disc, otherEnd: Disc): Disc {
 }
 
 /** The hips and the shirt carry the outlines of the limbs that join them, so the joins show no seam. */
-export function torsoShapes(view: View, skeleton: Skeleton, swell: Swell, thighs: Outline[], sleeves: Outline[]): Shape[] {
+export function torsoShapes(view: View, skeleton: Skeleton, swell: Swell, joins: Joins): Shape[] {
   const { camera, grow } = view;
   const { spine, pelvis, chest } = skeleton.trunk;
+  const { sideOn } = joins;
+  const near = <T>(pair: T[]): T[] => (sideOn ? pair.slice(0, 1) : pair);
   const slices = spine.slice(HEM).map((joint, index) => sliceOf(view, joint, index, swell));
   const hem = slices[0]!;
   const shirt = loop([
@@ -64,21 +71,29 @@ export function torsoShapes(view: View, skeleton: Skeleton, swell: Swell, thighs
   ]);
 
   const onChest = discsOn(camera, chest, grow / 2);
+  const onRibs = discsOn(camera, spine[4]!, grow / 2);
   const shoulder = ({ limb }: Arm, outward: number): Outline =>
-    hull([onChest(-0.9, 4.2, 3.4 * outward, 3.6), camera.disc(limb.root, 4.8 + grow), onChest(0, -15, 4 * outward, 7.6)]);
+    hull([
+      onChest(-1.3, 3.9, 2.6 * outward, 4.2),
+      camera.disc(mix(limb.root, spine[5]!.at, 0.09), 5.6 + grow),
+      onRibs(0.4, 0, 4 * outward, 7.6),
+    ]);
+  const leftShoulder = shoulder(skeleton.leftArm, 1);
+  const rightShoulder = shoulder(skeleton.rightArm, -1);
   const onPelvis = discsOn(camera, pelvis, grow);
-  const hips = hull([
-    onPelvis(-1.6, 0.6, 6.3, 10.3),
-    onPelvis(-1.6, 0.6, -6.3, 10.3),
-    underHem(hem.first, hem.second),
-    underHem(hem.second, hem.first),
-  ]);
+  const seat = [onPelvis(-1.3, 0.2, 6.6, 10), onPelvis(-1.3, 0.2, -6.6, 10)];
+  const waist = [underHem(hem.first, hem.second), underHem(hem.second, hem.first)];
+  const hips = hull([...near(seat), ...waist]);
+  const haunches = near([skeleton.leftLeg, skeleton.rightLeg]).map(({ limb }, side) =>
+    tube([seat[side]!, camera.disc(along(limb.root, limb.upper, 11), 8.3 + grow)]),
+  );
 
   return [
-    flat('leggingsRim', thighs),
-    ...shaded('leggings', [hips]),
-    flat('topRim', sleeves),
-    ...shaded('top', [shirt, shoulder(skeleton.leftArm, 1), shoulder(skeleton.rightArm, -1)]),
+    ...(sideOn ? [flat('farTop', [rightShoulder]), flat('farLeggings', [hull([...seat, ...waist])])] : []),
+    flat('leggingsRim', near(joins.thighs)),
+    ...shaded('leggings', [hips, ...haunches]),
+    flat('topRim', near(joins.sleeves)),
+    ...shaded('top', sideOn ? [shirt, leftShoulder] : [shirt, leftShoulder, rightShoulder]),
     ...neckShapes(view, skeleton.trunk),
   ];
 }

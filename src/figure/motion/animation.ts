@@ -42,12 +42,14 @@ export type TrunkPose = TrunkPlaces &
     belly: number;
   };
 
-/** Where a hand is. A key names one of these. All but `aim` place the wrist. */
+/** Where a hand is. A key names one of these. All but `aim` and `elbow` place the wrist. */
 export type ArmPlaces = {
   /** [raise, out, elbow bend] from the chest. Raise: 0 hanging, 180 overhead. Out: 0 forward, 90 sideways. */
   aim: Vec;
   /** [x, lift, out]: flat on the mat. Between two such places the hand lifts by itself. */
   floor: Vec;
+  /** [x, lift, out] of the elbow, with the forearm along the mat. */
+  elbow: Vec;
   pin: Vec;
   /** From the pelvis, from between the shoulders, and from the head's centre, each along its own axes. */
   onPelvis: Vec;
@@ -65,7 +67,7 @@ export type ArmPose = ArmPlaces & {
   palm: number;
   /** Bends the hand towards the palm. */
   wrist: number;
-  /** Where a `floor` hand points: 0 forward, 90 out, 180 back. */
+  /** Where a hand or forearm on the mat points: 0 forward, 90 out, 180 back. */
   fingersOut: number;
   /** 0 straight fingers to 1 a fist, and 0 together to 1 splayed. */
   curl: number;
@@ -87,6 +89,8 @@ export type LegPlaces = {
 export type LegPose = LegPlaces & {
   /** Swivels the knee outwards. */
   kneeOut: number;
+  /** Raises the hip joint. About 1 takes a knee off the mat before it swings. */
+  hitch: number;
   /** For a `floor` foot: raises the heel about the ball, or if negative the toes about the heel. */
   heel: number;
   toesOut: number;
@@ -127,6 +131,8 @@ export type Animation = {
   /** Back to front, where the camera's usual order is wrong. */
   order?: readonly Layer[];
   mood?: Mood;
+  /** A watch shows her from the hips up, for a standing move in which her legs do nothing. */
+  hipsUp?: true;
 };
 
 export type Animations = Partial<Record<FigureId, Animation>>;

@@ -6,7 +6,9 @@ type Shares<Choices> = Record<`${keyof Choices & string}Share`, number>;
 /** How high a hand or foot is on its way between two places on the floor. */
 type Step = { step: number };
 
-export type TrunkValues = TrunkPose & Shares<TrunkPlaces> & Shares<TrunkLeans>;
+/** `swing` has no resting value, which would pull at the first key that names it. */
+export type TrunkValues = Omit<TrunkPose, 'swing'> & { swing?: number } & Shares<TrunkPlaces> &
+  Shares<TrunkLeans>;
 export type ArmValues = ArmPose & Shares<ArmPlaces> & Step;
 export type LegValues = LegPose & Shares<LegPlaces> & Step;
 
@@ -26,6 +28,7 @@ const TRUNK_LEANS: TrunkLeans = { lean: 0, prop: ZERO };
 const LEG_PLACES: LegPlaces = { aim: ZERO, floor: ZERO, pin: ZERO };
 const ARM_PLACES: ArmPlaces = {
   ...LEG_PLACES,
+  elbow: ZERO,
   onPelvis: ZERO,
   onChest: ZERO,
   onHead: ZERO,
@@ -35,13 +38,16 @@ const ARM_PLACES: ArmPlaces = {
 
 const TRUNK = {
   choices: [TRUNK_PLACES, TRUNK_LEANS],
-  rest: { stand: ZERO, lean: 0, swing: 90, turn: 0, tilt: 0, roll: 0, spine: ZERO, tuck: 0, head: ZERO, belly: 0 },
+  rest: { stand: ZERO, lean: 0, turn: 0, tilt: 0, roll: 0, spine: ZERO, tuck: 0, head: ZERO, belly: 0 },
 };
 const ARM = {
   choices: [ARM_PLACES],
   rest: { aim: ZERO, elbowOut: 0, palm: 0, wrist: 0, fingersOut: 0, curl: 0.15, spread: 0, shrug: ZERO },
 };
-const LEG = { choices: [LEG_PLACES], rest: { aim: ZERO, kneeOut: 0, heel: 0, toesOut: 0, point: 20 } };
+const LEG = {
+  choices: [LEG_PLACES],
+  rest: { aim: ZERO, kneeOut: 0, hitch: 0, heel: 0, toesOut: 0, point: 20 },
+};
 
 /** For each part: its sets of alternatives, and the values that it has until a pose names others. */
 export const PARTS = { trunk: TRUNK, leftArm: ARM, rightArm: ARM, leftLeg: LEG, rightLeg: LEG };

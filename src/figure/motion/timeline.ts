@@ -57,7 +57,8 @@ function partSampler<P extends Part>(part: P, animation: Animation): (time: numb
   const tracks = [stepTrack(stops, period)];
   for (const name of Object.keys(constants)) {
     const naming = stops.filter(({ fields }) => name in fields);
-    if (naming.some(({ fields }) => fields[name] !== constants[name])) tracks.push(trackOf(name, naming, period));
+    if (naming.some(({ fields }) => fields[name] !== constants[name]))
+      tracks.push(trackOf(name, naming, period));
   }
   return (time) => {
     const values = { ...constants };

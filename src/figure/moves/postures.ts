@@ -2,13 +2,26 @@ import { ANKLE_HEIGHT, BALL, SHIN, THIGH, WRIST_HEIGHT } from '../body/proportio
 import type { ArmPose, Pose } from '../motion/animation';
 import { DEGREE } from '../vector';
 
-/** Reaches for `prop`: a straight arm, and an upper arm whose elbow is on the mat. */
+/** The reach of a `prop` on the hands. On the elbows it is `UPPER_ARM`. */
 export const STRAIGHT_ARM = 51.95;
-export const ELBOW_HEIGHT = 3.5;
 const KNEE_HEIGHT = 5.5;
 
-export const ARM_AT_SIDE: Partial<ArmPose> = { aim: [11, 105, 14], elbowOut: 15, palm: 25, wrist: 0, curl: 0.2, spread: 0 };
-export const HAND_ON_HIP: Partial<ArmPose> = { onPelvis: [1, 13, 18.5], elbowOut: 75, palm: 15, wrist: -25, curl: 0.25 };
+export const ARM_AT_SIDE: Partial<ArmPose> = {
+  aim: [11, 105, 14],
+  elbowOut: 15,
+  palm: 25,
+  wrist: 0,
+  curl: 0.2,
+  spread: 0,
+};
+export const HAND_ON_HIP: Partial<ArmPose> = {
+  onPelvis: [0, 13.5, 18],
+  elbowOut: 75,
+  palm: 20,
+  wrist: -12,
+  curl: 0.1,
+  spread: 0.25,
+};
 
 /** Ankles over x = 0. */
 export const STANDING: Pose = { stand: [2, 0, 0], arms: ARM_AT_SIDE, legs: { floor: [0, 0, 9], toesOut: 9 } };
@@ -16,7 +29,8 @@ export const STANDING: Pose = { stand: [2, 0, 0], arms: ARM_AT_SIDE, legs: { flo
 /** On her back with knees bent: hips at x = 0, shoulders at -44, head to the left. */
 export const SUPINE: Pose = {
   pelvis: [0, 11, 0],
-  lean: -92,
+  lean: -91.5,
+  head: [5, 0, 0],
   arms: { floor: [6, 0, 25], elbowOut: 80, fingersOut: 5 },
   legs: { floor: [46, 0, 9] },
 };
@@ -31,7 +45,11 @@ export const SIDE_LYING: Pose = { pelvis: [0, 17, 0], lean: 87, roll: 90 };
 export const SEATED: Pose = { pelvis: [0, 10, 0], legs: { floor: [56, 0, 9] } };
 
 /** Knees at x = 0, with the thighs upright until `swing` says otherwise. */
-export const KNEELING: Pose = { pivot: [0, KNEE_HEIGHT, THIGH], swing: 90, legs: { pin: [-38.98, 4.2, 8], point: 66 } };
+export const KNEELING: Pose = {
+  pivot: [0, KNEE_HEIGHT, THIGH],
+  swing: 90,
+  legs: { pin: [-38.98, 4.2, 8], point: 66 },
+};
 
 /** Knees at x = 0, wrists at 44. */
 export const ALL_FOURS: Pose = {

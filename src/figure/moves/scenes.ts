@@ -1,5 +1,5 @@
-import type { Animations } from '../motion/animation';
 import { HAND_ON_HIP, SEATED, STANDING } from './postures';
+import type { Animations } from '../motion/animation';
 
 export const SCENES = {
   greeting: {
@@ -12,7 +12,7 @@ export const SCENES = {
         spine: [-3, -8, 0],
         head: [-4, 9, 4],
         rightArm: HAND_ON_HIP,
-        leftArm: { aim: [52, 78, 118], elbowOut: -8, palm: 80, spread: 0.8, curl: 0.05 },
+        leftArm: { aim: [52, 78, 118], elbowOut: -30, palm: 12, spread: 0.8, curl: 0.05 },
         leftLeg: { floor: [5, 0, 12], toesOut: 26 },
         rightLeg: { floor: [0, 0, 8], toesOut: 12 },
       },
@@ -36,7 +36,7 @@ export const SCENES = {
         stand: [0, 5, 0],
         lean: 4,
         head: [-6, 0, 3],
-        arms: { aim: [72, 80, 112], elbowOut: 0, palm: 70, curl: 1 },
+        arms: { aim: [62, 80, 112], elbowOut: -20, palm: 20, curl: 1 },
         legs: { floor: [0, 0, 13], toesOut: 16, kneeOut: 10 },
       },
     ],
@@ -44,11 +44,11 @@ export const SCENES = {
       {
         at: 0.45,
         hold: 0.5,
-        stand: [9, 0, 1.5],
+        stand: [12, 0, 1.5],
         lean: 0,
         spine: [-6, 6, 0],
         head: [-6, 6, 3],
-        arms: { aim: [138, 84, 10], curl: 0, spread: 1 },
+        arms: { aim: [138, 84, 10], elbowOut: 20, palm: 40, curl: 0, spread: 1 },
         legs: { heel: 22 },
       },
     ],
@@ -58,14 +58,14 @@ export const SCENES = {
     mood: 'joy',
   },
   seated: {
-    camera: [90, 11],
+    camera: [90, 13],
     start: [
       SEATED,
       {
-        head: [-6, 0, 0],
-        arms: { onLeg: [0, 33, -8], elbowOut: 30, palm: 80, curl: 0.35 },
-        leftLeg: { pin: [30, 5, -11], kneeOut: 72, point: 35 },
-        rightLeg: { pin: [22, 5, -11], kneeOut: 72, point: 35 },
+        head: [-4, 0, 0],
+        arms: { pin: [21, 21.5, 27.5], elbowOut: 8, palm: 95, curl: 0.1, spread: 0.25, wrist: 22 },
+        leftLeg: { floor: [30, 0, -8], kneeOut: 52, toesOut: -66 },
+        rightLeg: { floor: [21, 0, -7], kneeOut: 46, toesOut: -72 },
       },
     ],
     keys: [],

@@ -1,5 +1,5 @@
-import type { Animations } from '../motion/animation';
 import { HAND_ON_HIP, STANDING } from './postures';
+import type { Animations } from '../motion/animation';
 
 export const STANDING_LOWER = {
   squat: {
@@ -13,7 +13,7 @@ export const STANDING_LOWER = {
         lean: 40,
         spine: [-8, 0, 0],
         head: [-22, 0, 0],
-        arms: { aim: [120, 4, 5], palm: 75, curl: 0.05 },
+        arms: { aim: [120, 4, 8], palm: 10, curl: 0.05 },
       },
     ],
     loop: 3.1,
@@ -42,7 +42,7 @@ export const STANDING_LOWER = {
   calf_raise: {
     camera: [24, 6],
     start: [STANDING, { arms: HAND_ON_HIP, legs: { toesOut: 3 } }],
-    keys: [{ at: 0.9, hold: 0.5, stand: [10, 0, 0], legs: { heel: 42 } }],
+    keys: [{ at: 0.9, hold: 0.5, stand: [12, 0, 0], legs: { heel: 42 } }],
     loop: 2.8,
     poster: 1.2,
   },
