@@ -4,6 +4,7 @@ import { AppStoreDouble } from '../doubles/appStore';
 import { androidBilling, iosBilling } from '../doubles/launch';
 import { PlayBillingDouble } from '../doubles/playBilling';
 import type { Shopper } from '../doubles/shop';
+import { createBillingStandIn, type StoreMode } from '../standIns/billing';
 
 type BillingRig = {
   /** A fresh install on the same store account. */
@@ -22,6 +23,13 @@ function rigOver(store: AppStoreDouble | PlayBillingDouble, install: BillingRig[
   };
 }
 
+const STAND_IN_MODES: Record<Shopper, StoreMode> = {
+  pays: 'succeeds',
+  cancels: 'cancels',
+  needsApproval: 'pending',
+  isDeclined: 'fails',
+};
+
 export const BILLING_RIGS: Record<string, () => BillingRig> = {
   'the App Store'() {
     const store = new AppStoreDouble();
@@ -31,5 +39,15 @@ export const BILLING_RIGS: Record<string, () => BillingRig> = {
   'Google Play'() {
     const play = new PlayBillingDouble();
     return rigOver(play, () => androidBilling(play));
+  },
+
+  'the stand-in'() {
+    const { billing, setMode } = createBillingStandIn(Date.now);
+    return {
+      install: async () => billing,
+      setShopper: (shopper) => setMode(STAND_IN_MODES[shopper]),
+      approve: () => setMode('succeeds'),
+      goOffline: () => setMode('fails'),
+    };
   },
 };

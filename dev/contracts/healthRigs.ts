@@ -3,6 +3,7 @@ import type { HealthStore } from '@/services/health/healthStore';
 import { HealthConnectDouble } from '../doubles/healthConnect';
 import { HealthKitDouble } from '../doubles/healthKit';
 import { androidHealth, iosHealth } from '../doubles/launch';
+import { createHealthStandIn } from '../standIns/health';
 
 type Device = { user: 'allows' | 'refuses' | 'hasNoStore'; weightKg: number | null };
 type HealthRig = {
@@ -11,7 +12,7 @@ type HealthRig = {
   failWrites: (fail: boolean) => void;
 };
 
-export const HEALTH_RIGS: Record<string, (device: Device) => Promise<HealthRig>> = {
+export const DEVICE_HEALTH_RIGS: Record<string, (device: Device) => Promise<HealthRig>> = {
   async HealthKit({ user, weightKg }) {
     const kit = new HealthKitDouble();
     kit.available = user !== 'hasNoStore';
@@ -43,6 +44,19 @@ export const HEALTH_RIGS: Record<string, (device: Device) => Promise<HealthRig>>
             end: Date.parse(endTime),
           })),
       failWrites: (fail) => (connect.failsWrites = fail),
+    };
+  },
+};
+
+export const HEALTH_RIGS: typeof DEVICE_HEALTH_RIGS = {
+  ...DEVICE_HEALTH_RIGS,
+  async 'the stand-in'({ user }) {
+    const store = createHealthStandIn();
+    store.mode = user === 'allows' ? 'granted' : 'denied';
+    return {
+      health: store.connect('phone'),
+      workouts: async () => store.records.entries,
+      failWrites: (fail) => (store.mode = fail ? 'failing' : 'granted'),
     };
   },
 };

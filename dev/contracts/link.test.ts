@@ -1,6 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
-import { LINK_RIGS } from './linkRigs';
+import { DEVICE_LINK_RIGS, LINK_RIGS } from './linkRigs';
 
 const settle = () => vi.advanceTimersByTimeAsync(3000);
 
@@ -10,7 +10,9 @@ function heardBy(transport) {
   return texts;
 }
 
-describe.each(Object.entries(LINK_RIGS))('the link on %s', (_name, setUp) => {
+describe.each(Object.entries(LINK_RIGS))('the link on %s', (name, setUp) => {
+  // The stand-in's watch is always paired and has the app.
+  const absent = name in DEVICE_LINK_RIGS ? ['unpaired', 'notInstalled'] : [];
   let phone, watch, become;
 
   beforeEach(async () => {
@@ -34,7 +36,7 @@ describe.each(Object.entries(LINK_RIGS))('the link on %s', (_name, setUp) => {
     expect([onPhone, onWatch]).toEqual([['answer'], texts]);
   });
 
-  it.each(['unpaired', 'notInstalled', 'asleep'])('reports a watch that is %s, once', async (reach) => {
+  it.each([...absent, 'asleep'])('reports a watch that is %s, once', async (reach) => {
     const reports = [];
     expect(phone.reach()).toBe('reachable');
     phone.onReach((next) => reports.push([next, phone.reach()]));
@@ -50,20 +52,17 @@ describe.each(Object.entries(LINK_RIGS))('the link on %s', (_name, setUp) => {
     expect(phone.reach()).toBe('reachable');
   });
 
-  it.each(['unpaired', 'notInstalled', 'outOfReach'])(
-    'neither throws nor reaches a watch that is %s',
-    async (reach) => {
-      const onWatch = heardBy(watch);
-      await become(reach);
-      phone.wake();
-      phone.send('live');
-      phone.queue('queued');
-      phone.publish('published');
-      await settle();
-      expect(phone.reach()).not.toBe('reachable');
-      expect(onWatch).toEqual([]);
-    },
-  );
+  it.each([...absent, 'outOfReach'])('neither throws nor reaches a watch that is %s', async (reach) => {
+    const onWatch = heardBy(watch);
+    await become(reach);
+    phone.wake();
+    phone.send('live');
+    phone.queue('queued');
+    phone.publish('published');
+    await settle();
+    expect(phone.reach()).not.toBe('reachable');
+    expect(onWatch).toEqual([]);
+  });
 
   it('apart, loses live messages, keeps queued ones, and keeps the newest published one', async () => {
     const [onPhone, onWatch] = [heardBy(phone), heardBy(watch)];

@@ -2,11 +2,13 @@ import type { Reach } from '@/domain/device';
 import type { LinkTransport } from '@/runtime/ports';
 import { createSignal } from '@/runtime/signal';
 
+import { plainTimer } from './plainTimer';
 import { AppleLinkDouble } from '../doubles/appleLink';
 import { HealthKitDouble } from '../doubles/healthKit';
 import { androidTransport, iosTransport } from '../doubles/launch';
 import { ReactNativeDouble } from '../doubles/reactNative';
 import { WearNetwork } from '../doubles/wearLink';
+import { createLinkStandIn } from '../standIns/link';
 
 type LinkRig = {
   phone: LinkTransport;
@@ -15,7 +17,7 @@ type LinkRig = {
   become: (reach: Reach) => void;
 };
 
-export const LINK_RIGS: Record<string, () => Promise<LinkRig>> = {
+export const DEVICE_LINK_RIGS: Record<string, () => Promise<LinkRig>> = {
   async iPhone() {
     const session = new AppleLinkDouble();
     const kit = new HealthKitDouble();
@@ -53,6 +55,22 @@ export const LINK_RIGS: Record<string, () => Promise<LinkRig>> = {
         network.reroute(network.paired && reach !== 'outOfReach' ? 'bluetooth' : 'none');
         watchSystem.become(reach === 'asleep' ? 'background' : 'active');
         if (reach === 'notInstalled') network.watch.kill();
+      },
+    };
+  },
+};
+
+export const LINK_RIGS: typeof DEVICE_LINK_RIGS = {
+  ...DEVICE_LINK_RIGS,
+  async 'the stand-in'() {
+    const link = createLinkStandIn(plainTimer);
+    link.onWake(() => link.connect('watch'));
+    return {
+      phone: link.connect('phone'),
+      watch: link.connect('watch'),
+      become(reach) {
+        link.setInRange(reach !== 'outOfReach');
+        if (reach === 'asleep') link.disconnect('watch');
       },
     };
   },

@@ -1,15 +1,16 @@
 import type { Sensors } from '@/services/sensors/sensors';
 
+import { plainTimer } from './plainTimer';
 import { onWearOs } from '../doubles/launch';
 import { ReactNativeDouble } from '../doubles/reactNative';
 import { WearWorkoutDouble } from '../doubles/wearWorkout';
+import { createSensorsStandIn } from '../standIns/sensors';
 
 /** Each gives sensors on the wrist of someone who is working out. */
-export const SENSOR_RIGS: Record<string, (userAllows: boolean) => Promise<Sensors>> = {
-  async 'Wear OS'(userAllows) {
+export const SENSOR_RIGS: Record<string, () => Promise<Sensors>> = {
+  async 'Wear OS'() {
     const system = new ReactNativeDouble();
     const watch = new WearWorkoutDouble(system);
-    watch.userAllows = () => userAllows;
 
     const burned = new Map<unknown, number>();
     setInterval(() => {
@@ -21,4 +22,6 @@ export const SENSOR_RIGS: Record<string, (userAllows: boolean) => Promise<Sensor
       await onWearOs(watch, system, () => import('@/services/sensors/wearSensors'))
     ).createWearSensors();
   },
+
+  'the stand-in': async () => createSensorsStandIn({ workout: plainTimer, timeouts: plainTimer }),
 };

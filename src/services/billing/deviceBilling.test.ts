@@ -47,6 +47,11 @@ describe.each([
     await expect(billing.getProducts()).rejects.toThrow('nothing on sale');
   });
 
+  it('has no prices offline', async () => {
+    const billing = await launch(Object.assign(new Double(), { online: false }));
+    await expect(billing.getProducts()).rejects.toThrow();
+  });
+
   it('opens its page of subscriptions', async () => {
     const system = new ReactNativeDouble();
     await (await launch(new Double(), system)).openSubscriptions();

@@ -42,8 +42,7 @@ describe('permissions', () => {
   ])('are asked once on API %i, even after a refusal', async (level, names) => {
     system.exports.Platform.Version = level;
     watch.userAllows = () => false;
-    await sensors.requestAccess();
-    await sensors.requestAccess();
+    expect([await sensors.requestAccess(), await sensors.requestAccess()]).toEqual([false, false]);
     expect(watch.prompts).toEqual([names.map((name) => `android.permission.${name}`)]);
   });
 
@@ -100,6 +99,14 @@ describe('the exercise', () => {
     expect(await pulsesIn(1000)).toBe(4);
     expect(await access).toBe(true);
     expect(watch.exercise).toMatchObject({ type: 'HIGH_INTENSITY_INTERVAL_TRAINING', heartRate: true });
+  });
+
+  it('is not started by a stray pause or resume', async () => {
+    await sensors.requestAccess();
+    sensors.stop();
+    sensors.pause();
+    sensors.resume();
+    expect([await pulsesIn(1000), watch.exercise]).toEqual([0, null]);
   });
 
   it('falls back to a plain workout', async () => {
