@@ -46,10 +46,10 @@ export function createExercise(sensors: Sensors, runtime: Runtime, onAnswered: (
       session.running = workout.running;
       if (workout.running) sensors.resume();
       else sensors.pause();
-    } else if (granted) {
+    } else {
       session = { id: workout.id, running: true, totalKcal: 0 };
       sensors.start(workoutTypeOf(courseById(workout.courseId).category), title);
-    } else {
+      // A start from the phone cannot wait for an answer. The session measures from the moment it is given.
       void askAccess();
     }
   }

@@ -5,7 +5,7 @@ import type { Unsubscribe } from '@/runtime/ports';
 export type Sensors = {
   /** Prompts the first time only. False when refused or absent; the workout runs all the same. */
   requestAccess: () => Promise<boolean>;
-  /** `title` names the workout wherever the system shows an ongoing one. None of these four throws. */
+  /** `title` is for the system's ongoing notice. It may come before access. None of these four throws. */
   start: (type: WorkoutType, title: string) => void;
   pause: () => void;
   resume: () => void;
