@@ -1,0 +1,11 @@
+import { expect, test } from 'vitest';
+
+import { simulate } from './simulate';
+
+test('the seven promises hold on random schedules', async () => {
+  const tally = await simulate(2027, 1500);
+
+  expect(tally.completions).toBeGreaterThan(300);
+  expect(tally.handOvers).toBeGreaterThan(300);
+  expect(tally.kills).toBeGreaterThan(300);
+});
