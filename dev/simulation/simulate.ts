@@ -15,6 +15,12 @@ const QUIET_MS = WORST_DELAY_MS + 16_000;
 
 export type Tally = Referee['tally'];
 
+export function addTally(total: Tally, tally: Tally): void {
+  total.completions += tally.completions;
+  total.handOvers += tally.handOvers;
+  total.kills += tally.kills;
+}
+
 /** The minimal standard generator of Park and Miller. */
 export function seededRandom(seed: number): () => number {
   let state = seed;
@@ -118,9 +124,7 @@ export async function simulate(seed: number, numRuns: number): Promise<Tally> {
   const keepsPromises = fc.asyncProperty(schedules, async (schedule) => {
     const { broken, tally } = await play(schedule);
     if (broken.length > 0) throw new Error(broken[0]);
-    total.completions += tally.completions;
-    total.handOvers += tally.handOvers;
-    total.kills += tally.kills;
+    addTally(total, tally);
   });
   await fc.assert(keepsPromises, { seed, numRuns });
   return total;

@@ -55,27 +55,30 @@ const progress = {
   playedAt: WallMs,
   playedDay: DaySchema,
   skippedSteps: v.pipe(v.array(StepIndex), v.readonly()),
-  measured: v.object({
-    ms: Duration,
-    kcal: v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_KCAL)),
-    bpmSum: Tally,
-    bpmCount: Tally,
-  }),
+  measured: v.pipe(
+    v.object({
+      ms: Duration,
+      kcal: v.pipe(v.number(), v.minValue(0), v.maxValue(MAX_KCAL)),
+      bpmSum: Tally,
+      bpmCount: Tally,
+    }),
+    v.check(
+      ({ bpmSum, bpmCount }) => bpmSum >= bpmCount * BPM_RANGE.min && bpmSum <= bpmCount * BPM_RANGE.max,
+    ),
+  ),
 };
 
 /** Whether the numbers could have come from playing these steps. */
 export function isPossibleRun(run: OpenRun): boolean {
-  const { steps, stepIndex, stepMs, activeMs, playedMs, measured } = run;
+  const { steps, stepIndex, stepMs, activeMs, playedMs } = run;
   const step = steps[stepIndex];
   return (
     step !== undefined &&
     stepMs <= step.seconds * 1000 &&
     stepMs <= activeMs &&
-    Math.max(activeMs, measured.ms) <= playedMs &&
+    activeMs <= playedMs &&
     playedMs <= totalSeconds(steps.slice(0, stepIndex)) * 1000 + stepMs &&
-    run.skippedSteps.every((skipped) => skipped < stepIndex) &&
-    measured.bpmSum >= measured.bpmCount * BPM_RANGE.min &&
-    measured.bpmSum <= measured.bpmCount * BPM_RANGE.max
+    run.skippedSteps.every((skipped) => skipped < stepIndex)
   );
 }
 

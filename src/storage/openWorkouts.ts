@@ -1,7 +1,8 @@
 import * as v from 'valibot';
 
 import { courseById } from '@/data/courses';
-import { type Held, isOpen } from '@/domain/workout/copy';
+import { type Held, isOpen, type OpenRun } from '@/domain/workout/copy';
+import { play } from '@/domain/workout/run';
 
 import { ClosedCopySchema, Id, isPossibleRun, SteplessCopySchema, Steps, SyncSchema } from './copySchema';
 import type { Shelf } from './shelf';
@@ -28,20 +29,24 @@ function toRecord({ copy, sync }: Held): OpenRecord {
   return { position: { ...copy, run }, sync };
 }
 
+/** If its own steps were damaged and the course has changed since, a run keeps its length and finds a new place. */
+function fitted(run: OpenRun): OpenRun {
+  if (isPossibleRun(run)) return run;
+  return play({ ...run, stepIndex: 0, stepMs: 0, playedMs: 0, activeMs: 0, skippedSteps: [] }, run.activeMs);
+}
+
 export function createOpenWorkouts(shelf: Shelf): OpenWorkouts {
   const openFile = shelf.open('open', OpenRecord);
   const stepsFile = shelf.open('steps', StepsRecord);
 
   async function read(): Promise<Held[]> {
     const [records, savedSteps] = await Promise.all([openFile.read(), stepsFile.read()]);
-    return records.flatMap((record) => {
-      if ('copy' in record) return [record];
+    return records.map((record) => {
+      if ('copy' in record) return record;
       const { position, sync } = record;
-      // If the saved steps were damaged, the course's own are the same unless an update changed it.
       const steps =
         savedSteps.find(({ id }) => id === position.id)?.steps ?? courseById(position.courseId).steps;
-      const run = { ...position.run, steps };
-      return isPossibleRun(run) ? [{ copy: { ...position, run }, sync }] : [];
+      return { copy: { ...position, run: fitted({ ...position.run, steps }) }, sync };
     });
   }
 
