@@ -1,16 +1,25 @@
-import { ARM_AT_SIDE, HAND_ON_HIP, STANDING, STRAIGHT_ARM } from './postures';
+import { ARM_AT_SIDE, STANDING, STRAIGHT_ARM } from './postures';
 import { WRIST_HEIGHT } from '../body/proportions';
-import type { Animations, Pose } from '../motion/animation';
+import type { Animations, ArmPose, Pose } from '../motion/animation';
 
-const FISTS_READY: Pose = { arms: { aim: [0, 0, 86], elbowOut: -6, palm: 0, curl: 1 } };
+const ON_GUARD: Pose = {
+  stand: [0, 2.5, 0],
+  turn: 12,
+  spine: [2, 0, 0],
+  head: [-2, 0, -8],
+  arms: { aim: [42, 2, 132], elbowOut: 14, palm: -10, curl: 1, shrug: [0, 0, 0] },
+  leftLeg: { heel: 14 },
+};
+const PUNCH: Partial<ArmPose> = { aim: [90, 32, 20], elbowOut: 30, palm: 40, shrug: [3, 0.5, 0] };
 
+const ARMS_LOOSE: Partial<ArmPose> = { ...ARM_AT_SIDE, aim: [11, 55, 14] };
 const CROUCH: Pose = {
   pelvis: [-14, 47, 0],
   prop: [32, WRIST_HEIGHT, STRAIGHT_ARM],
   spine: [36, 0, 0],
   tuck: 24,
   head: [-25, 0, 0],
-  arms: { floor: [32, 0, 15], spread: 0.5 },
+  arms: { floor: [32, 0, 18], spread: 0.5 },
   legs: { floor: [0, 0, 8], heel: 30 },
 };
 const BENDING: Pose = {
@@ -18,7 +27,7 @@ const BENDING: Pose = {
   lean: 42,
   spine: [16, 0, 0],
   head: [-20, 0, 0],
-  arms: { aim: [78, 4, 8], palm: 85, wrist: -60 },
+  arms: { aim: [78, 8, 8], palm: 85, wrist: -60 },
   legs: { heel: 0 },
 };
 const STEPPED_BACK = { floor: [-100, 0, 8], heel: 74 } as const;
@@ -27,15 +36,24 @@ const HIPS_UP = { via: true, pelvis: [-21, 58, 0] } as const;
 
 export const CARDIO = {
   march_in_place: {
-    camera: [28, 7],
-    start: [STANDING, FISTS_READY, { stand: [2, 0.8, 0], legs: { toesOut: 3 } }],
+    camera: [18, 7],
+    start: [
+      STANDING,
+      {
+        stand: [2, 0.6, 0],
+        arms: { aim: [12, 90, 42], elbowOut: 0, palm: 0, curl: 0.6 },
+        legs: { toesOut: 3 },
+      },
+    ],
     keys: [
       {
         at: 0.42,
         stand: [2, 0, -2.5],
-        leftLeg: { floor: [19, 26, 9], heel: 28 },
-        leftArm: { aim: [-38, 0, 80] },
-        rightArm: { aim: [36, 0, 94] },
+        spine: [0, 0, 7],
+        head: [-2, 0, -5],
+        leftLeg: { floor: [21, 23, 9], heel: 26 },
+        leftArm: { aim: [44, 170, 30] },
+        rightArm: { aim: [38, 8, 70] },
       },
     ],
     loop: 1.68,
@@ -43,30 +61,38 @@ export const CARDIO = {
     poster: 0.42,
   },
   heel_dig: {
-    camera: [24, 7],
-    start: [STANDING, FISTS_READY, { stand: [2, 0.6, 0], arms: { aim: [8, 100, 30] }, legs: { toesOut: 3 } }],
+    camera: [16, 7],
+    start: [
+      STANDING,
+      {
+        stand: [2, 0.6, 0],
+        arms: { aim: [8, 100, 30], elbowOut: -6, palm: 0, curl: 1 },
+        legs: { toesOut: 3 },
+      },
+    ],
     keys: [
       {
         at: 0.5,
         hold: 0.12,
-        stand: [-2, 0.2, -2],
+        stand: [-1, 0, -3],
         lean: 6,
         head: [-5, 0, 0],
-        leftLeg: { floor: [33, 0, 9], heel: -42 },
+        leftLeg: { floor: [38, 0, 8], heel: -44 },
         arms: { aim: [20, 20, 118], palm: -50 },
       },
     ],
     loop: 2.24,
     alternate: true,
-    poster: 0.55,
+    poster: 1.67,
   },
   side_step: {
     camera: [86, 7],
     start: [
       STANDING,
       {
-        stand: [0, 2.5, -21],
-        arms: HAND_ON_HIP,
+        stand: [0, 1.5, -20],
+        arms: { aim: [16, 50, 44], elbowOut: 40, palm: 0, curl: 0.2 },
+        legs: { toesOut: 12, kneeOut: 8 },
         spine: [0, -4, 0],
         head: [0, -4, 0],
         leftLeg: { floor: [0, 0, -12] },
@@ -76,15 +102,71 @@ export const CARDIO = {
     keys: [
       {
         at: 0.55,
-        stand: [-1, 3, 0],
+        stand: [-3, 5.5, 0],
+        lean: 6,
+        arms: { aim: [42, 88, 20], elbowOut: 0, curl: 0.1, spread: 0.4 },
         spine: [0, 0, 0],
-        head: [0, 0, 0],
+        head: [-6, 0, 0],
         leftLeg: { floor: [0, 0, 27] },
       },
     ],
     loop: 2.2,
     alternate: true,
     poster: 0.55,
+  },
+  step_jack: {
+    camera: [88, 7],
+    start: [
+      STANDING,
+      {
+        stand: [1, 1.5, 0],
+        arms: { aim: [12, 88, 10], elbowOut: 0, spread: 0.3, curl: 0.05 },
+        legs: { floor: [0, 0, 7] },
+      },
+    ],
+    keys: [
+      {
+        at: 0.62,
+        hold: 0.06,
+        stand: [0, 0, -2],
+        arms: { aim: [150, 86, 44], elbowOut: 55, palm: 30 },
+        leftLeg: { floor: [0, 0, 46], heel: 32, toesOut: 20 },
+        rightLeg: { kneeOut: 10 },
+      },
+    ],
+    loop: 2.6,
+    alternate: true,
+    poster: 0.65,
+  },
+  // A jab and a cross from one stance, so the two sides are not mirror images.
+  shadow_boxing: {
+    camera: [26, 7],
+    start: [
+      STANDING,
+      ON_GUARD,
+      {
+        lean: 6,
+        leftLeg: { floor: [-24, 0, 13], toesOut: 22 },
+        rightLeg: { floor: [18, 0, 11], toesOut: 0 },
+      },
+    ],
+    keys: [
+      { at: 0.28, hold: 0.06, stand: [3, 2, 0], spine: [2, 0, 18], head: [-2, 0, -26], rightArm: PUNCH },
+      { at: 0.7, hold: 0.08, ...ON_GUARD },
+      {
+        at: 1.08,
+        hold: 0.06,
+        stand: [6, 2, 0],
+        turn: -8,
+        spine: [2, 0, -22],
+        head: [-2, 0, 32],
+        leftArm: PUNCH,
+        leftLeg: { heel: 36 },
+      },
+      { at: 1.55, ...ON_GUARD },
+    ],
+    loop: 1.7,
+    poster: 0.3,
   },
   jumping_jack: {
     camera: [88, 7],
@@ -93,7 +175,7 @@ export const CARDIO = {
       {
         stand: [0, 3, 0],
         arms: { aim: [12, 88, 10], elbowOut: 0, spread: 0.5, curl: 0.05 },
-        legs: { toesOut: 14, kneeOut: 12 },
+        legs: { floor: [0, 0, 7], toesOut: 14, kneeOut: 12 },
       },
     ],
     keys: [
@@ -101,14 +183,90 @@ export const CARDIO = {
       { at: 0.46, legs: { floor: [0, 0, 32] }, arms: { aim: [142, 86, 20], palm: 75 } },
       { at: 0.58, stand: [0, 3, 0], legs: { heel: 0 }, arms: { aim: [156, 86, 24] } },
       { at: 0.7, stand: [4, 0, 0], legs: { heel: 20 }, arms: { aim: [142, 86, 20] } },
-      { at: 1.04, legs: { floor: [0, 0, 9] }, arms: { aim: [30, 88, 10], palm: 25 } },
+      { at: 1.04, legs: { floor: [0, 0, 7] }, arms: { aim: [30, 88, 10], palm: 25 } },
     ],
     loop: 1.16,
-    poster: 0.58,
+    poster: 0.42,
+  },
+  high_knees: {
+    camera: [20, 7],
+    start: [
+      STANDING,
+      {
+        pelvis: [8, 89, -6],
+        lean: 5,
+        head: [-4, 0, 0],
+        arms: { elbowOut: -6, palm: 0, curl: 1 },
+        legs: { toesOut: 2 },
+        leftLeg: { floor: [35, 47, 6], heel: 34 },
+        rightLeg: { floor: [0, 0, 6], heel: 16 },
+        leftArm: { aim: [56, 168, 90] },
+        rightArm: { aim: [54, 6, 104] },
+      },
+    ],
+    keys: [
+      { at: 0.11, via: true, rightLeg: { floor: [0, 0, 6], heel: 36 } },
+      { at: 0.2, via: true, pelvis: [8, 96, 0], arms: { aim: [14, 90, 96] }, legs: { floor: [4, 10, 6] } },
+      { at: 0.29, via: true, leftLeg: { floor: [0, 0, 6], heel: 36 } },
+    ],
+    loop: 0.8,
+    alternate: true,
+    poster: 0,
+  },
+  squat_jump: {
+    camera: [24, 7],
+    start: [
+      STANDING,
+      {
+        stand: [1, 1, 0],
+        arms: { aim: [10, 60, 24], curl: 0.3 },
+        legs: { floor: [0, 0, 15], toesOut: 12, kneeOut: 12 },
+      },
+    ],
+    keys: [
+      {
+        at: 0.75,
+        stand: [-18, 31, 0],
+        lean: 40,
+        spine: [-8, 0, 0],
+        head: [-22, 0, 0],
+        arms: { aim: [66, 12, 104], elbowOut: 10, palm: 0, curl: 0.8 },
+      },
+      {
+        at: 1.05,
+        stand: [8, 0, 0],
+        lean: 8,
+        head: [-4, 0, 0],
+        arms: { aim: [36, 150, 12] },
+        legs: { heel: 42 },
+      },
+      { at: 1.12, via: true, legs: { floor: [0, 12, 15] } },
+      { at: 1.28, lean: 5, arms: { aim: [46, 158, 8] }, legs: { floor: [0, 23, 15], heel: 52 } },
+      { at: 1.44, via: true, legs: { floor: [0, 12, 15] } },
+      {
+        at: 1.51,
+        stand: [5, 2, 0],
+        lean: 10,
+        arms: { aim: [20, 125, 30] },
+        legs: { floor: [0, 0, 15], heel: 32 },
+      },
+      { at: 1.65, via: true, legs: { heel: 0 } },
+      {
+        at: 1.9,
+        stand: [-16, 23, 0],
+        lean: 34,
+        head: [-20, 0, 0],
+        arms: { aim: [56, 14, 100] },
+        legs: { heel: 0 },
+      },
+    ],
+    loop: 2.7,
+    // Just before the top: a still sizes its mat from what is near the floor.
+    poster: 1.12,
   },
   step_back_burpee: {
     camera: [14, 7],
-    start: [STANDING, { legs: { floor: [0, 0, 8], toesOut: 0 } }],
+    start: [STANDING, { arms: ARMS_LOOSE, legs: { floor: [0, 0, 8], toesOut: 0 } }],
     keys: [
       { at: 0.8, ...BENDING },
       { at: 1.3, ...CROUCH },
@@ -129,18 +287,9 @@ export const CARDIO = {
       { at: 4.15, ...HIPS_UP },
       { at: 4.5, ...CROUCH },
       { at: 5, ...BENDING },
-      {
-        at: 5.9,
-        hold: 0.15,
-        stand: [2, 0, 0],
-        lean: 0,
-        spine: [-4, 0, 0],
-        head: [-6, 0, 0],
-        arms: { aim: [176, 20, 4], wrist: 0, palm: 30 },
-      },
-      { at: 6.8, spine: [0, 0, 0], head: [0, 0, 0], arms: ARM_AT_SIDE },
+      { at: 5.8, stand: [2, 0, 0], lean: 0, spine: [-4, 0, 0], tuck: 0, head: [-2, 0, 0], arms: ARMS_LOOSE },
     ],
-    loop: 7,
+    loop: 6.2,
     poster: 2,
   },
 } satisfies Animations;
