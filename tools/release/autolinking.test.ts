@@ -7,13 +7,13 @@ import { ANDROID, IPHONE, linkedPackages, ROOT, WEAR } from './nativeProjects';
 
 const HEALTH_KIT = '@kingstinct/react-native-healthkit';
 const HEALTH_CONNECT = 'react-native-health-connect';
-const DEVICE_CODE = [...readdirSync(join(ROOT, 'modules')), HEALTH_KIT, HEALTH_CONNECT];
+const DEVICE_CODE = [...readdirSync(join(ROOT, 'modules')), HEALTH_KIT, HEALTH_CONNECT, '@bacons/apple-targets'];
 
 const namesIn = async (app) => [...(await linkedPackages(app)).keys()].sort();
 
 it.each([
   ['iPhone', IPHONE, [HEALTH_KIT, 'app-store', 'apple-link']],
-  ['Android', ANDROID, ['play-billing', HEALTH_CONNECT, 'wear-link']],
+  ['Android', ANDROID, ['earbuds', 'play-billing', HEALTH_CONNECT, 'wear-link']],
 ])("the %s app links its own platform's device code, and no other's", async (_name, app, expected) => {
   expect((await namesIn(app)).filter((name) => DEVICE_CODE.includes(name))).toEqual(expected);
 });
