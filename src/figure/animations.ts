@@ -10,6 +10,7 @@ import { SIDE_LYING_MOVES } from './moves/sideLying';
 import { STANDING_CORE_AND_UPPER } from './moves/standingCoreAndUpper';
 import { STANDING_LOWER } from './moves/standingLower';
 import { STANDING_STRETCHES } from './moves/standingStretches';
+import { SUPINE_CORE } from './moves/supineCore';
 import { SUPINE_STRENGTH } from './moves/supineStrength';
 import { SUPINE_STRETCHES } from './moves/supineStretches';
 
@@ -20,6 +21,7 @@ export const ANIMATIONS: ByFigure<Animation> = {
   ...STANDING_LOWER,
   ...CARDIO,
   ...SUPINE_STRETCHES,
+  ...SUPINE_CORE,
   ...SUPINE_STRENGTH,
   ...SIDE_LYING_MOVES,
   ...PRONE_MOVES,

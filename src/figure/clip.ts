@@ -22,15 +22,15 @@ export type Clip = {
 // The order is fixed for a move: sorting by depth makes parts swap places as they pass.
 const FROM_SIDE: Layer[] = ['rightArm', 'rightLeg', 'body', 'head', 'leftLeg', 'leftArm'];
 const FROM_FRONT: Layer[] = ['body', 'rightLeg', 'leftLeg', 'head', 'rightArm', 'leftArm'];
-const FRONT_YAW = 55;
+const SIDE_ON_WITHIN = 55;
 
 /** `small` is the simplified look for a watch. */
 export function clipOf(animation: Animation, small = false): Clip {
   const timeline = timelineOf(animation);
   const view = { camera: cameraOf(animation.camera), small, grow: small ? 0.9 : 0 };
-  const sideOn = animation.camera[0] < FRONT_YAW && Math.abs(timeline.poseAt(0).trunk.roll) < FRONT_YAW;
-  const order = animation.order ?? (sideOn ? FROM_SIDE : FROM_FRONT);
   const { mood = 'smile', poster } = animation;
+  const sideOn = Math.max(...animation.camera, Math.abs(timeline.poseAt(poster).trunk.roll)) < SIDE_ON_WITHIN;
+  const order = animation.order ?? (sideOn ? FROM_SIDE : FROM_FRONT);
 
   const poseAt = (played: number): PoseValues => {
     const pose = timeline.poseAt(loopedTime(timeline, played));

@@ -11,6 +11,9 @@ const NEAR_FLOOR = 14;
 // Landmarks fall a little short of her outline, and she moves a little between samples.
 const AIR = 3;
 
+/** How far the mat's ends lean in for each centimetre of its depth. Seen from above, they lean less. */
+export const slantOf = ({ top, bottom }: Box): number => Math.min(0.6, 14 / (bottom - top));
+
 function boxAround(discs: Disc[]): Box {
   const box = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
   for (const { x, y, r } of discs) {
@@ -22,28 +25,31 @@ function boxAround(discs: Disc[]): Box {
   return box;
 }
 
-/** The mat is level on the screen and sized from her contacts: a true 3D one looks like a tilted plank. */
+/** The mat is level on the screen and sized from her body: a true 3D one looks like a tilted plank. */
 export function framingOf(camera: Camera, landmarks: Landmark[], small: boolean): Framing {
   const body = boxAround(landmarks.map(({ at, radius }) => camera.disc(at, radius + AIR)));
-  const contacts = boxAround(
-    landmarks
-      .filter(({ at, radius }) => at[1] - radius < NEAR_FLOOR)
-      .map(({ at }) => camera.disc([at[0], 0, at[2]], 0)),
-  );
+  const floorUnder = (parts: Landmark[]): Box =>
+    boxAround(parts.map(({ at }) => camera.disc([at[0], 0, at[2]], 0)));
+  const contacts = floorUnder(landmarks.filter(({ at, radius }) => at[1] - radius < NEAR_FLOOR));
   const margin = small
     ? 9
-    : Math.max(14 + 0.6 * (contacts.bottom - contacts.top), (88 - contacts.right + contacts.left) / 2);
+    : Math.max(
+        14 + slantOf(contacts) * (contacts.bottom - contacts.top),
+        (88 - contacts.right + contacts.left) / 2,
+      );
+  const underContacts = { left: contacts.left - margin, right: contacts.right + margin };
+  const underAll = {
+    left: Math.min(body.left, underContacts.left),
+    right: Math.max(body.right, underContacts.right),
+  };
+  // For floor work the mat also runs under whatever she holds in the air.
+  const lying = body.right - body.left > body.bottom - body.top;
+  const { top, bottom } = lying ? floorUnder(landmarks) : contacts;
+  const edge = lying ? 6.5 : 4.5;
   const mat = {
-    left: contacts.left - margin,
-    right: contacts.right + margin,
-    top: contacts.top - (small ? 1 : 5),
-    bottom: contacts.bottom + (small ? 1 : 4.5),
+    ...(lying ? underAll : underContacts),
+    top: top - (small ? 1 : edge + 0.5),
+    bottom: bottom + (small ? 1 : edge),
   };
-  const bounds = {
-    left: Math.min(body.left, mat.left),
-    right: Math.max(body.right, mat.right),
-    top: body.top,
-    bottom: mat.bottom + MAT_THICKNESS,
-  };
-  return { mat, bounds };
+  return { mat, bounds: { ...underAll, top: body.top, bottom: mat.bottom + MAT_THICKNESS } };
 }

@@ -2,19 +2,19 @@ import type { SkCanvas, TileMode } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../skiaApi';
 import { clamp } from '../vector';
-import { type Box, MAT_THICKNESS } from './framing';
+import { type Box, MAT_THICKNESS, slantOf } from './framing';
 import type { Shadow } from './scene';
 
 const CLAMP: TileMode.Clamp = 0;
 const SHADOW = ['#0000003D', '#00000024', '#00000000'];
-const SLANT = 0.6;
 const EDGE_BRIGHTNESS = 0.72;
 
 /** A trapezoid with round corners. */
-function matOutline({ left, top, right, bottom }: Box): string {
-  const inset = SLANT * (bottom - top);
+function matOutline(mat: Box): string {
+  const { left, top, right, bottom } = mat;
+  const inset = slantOf(mat) * (bottom - top);
   const round = Math.min(3, (bottom - top) / 2);
-  const lean = SLANT * round;
+  const lean = slantOf(mat) * round;
   return [
     `M${left + inset + round} ${top}H${right - inset - round}q${round} 0 ${round + lean} ${round}`,
     `L${right - lean} ${bottom - round}q${lean} ${round} ${lean - round} ${round}`,
@@ -49,7 +49,7 @@ export function paintGround(
     canvas.save();
     canvas.translate(x, y);
     // A shadow keeps to the mat.
-    const room = Math.min(x - mat.left, mat.right - x) - SLANT * (mat.bottom - y);
+    const room = Math.min(x - mat.left, mat.right - x) - slantOf(mat) * (mat.bottom - y);
     canvas.scale(clamp(room, 0, r), 2 + r / 8);
     canvas.drawCircle(0, 0, 1, paint);
     canvas.restore();

@@ -1,10 +1,13 @@
 import { ANKLE_HEIGHT, BALL, SHIN, THIGH, WRIST_HEIGHT } from '../body/proportions';
-import type { ArmPose, Pose } from '../motion/animation';
+import type { ArmPose, Layer, Pose } from '../motion/animation';
 import { DEGREE } from '../vector';
 
 /** The reach of a `prop` on the hands. On the elbows it is `UPPER_ARM`. */
 export const STRAIGHT_ARM = 51.95;
 const KNEE_HEIGHT = 5.5;
+
+/** An `order` for an arm that reaches past her ear, where it would hide her face. */
+export const FACE_CLEAR: Layer[] = ['rightArm', 'rightLeg', 'body', 'leftLeg', 'leftArm', 'head'];
 
 export const ARM_AT_SIDE: Partial<ArmPose> = {
   aim: [11, 105, 14],
