@@ -19,6 +19,7 @@ export default {
   locales: permissionTexts,
   ios: {
     bundleIdentifier: APP_ID,
+    appleTeamId: process.env.APPLE_TEAM_ID,
     buildNumber: String(BUILD),
     config: { usesNonExemptEncryption: false },
     infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
@@ -66,6 +67,8 @@ export default {
     // Health Connect needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['./plugins/withStorageSize.ts', { megabytes: 64 }],
+    './plugins/withAppleWatchFiles.ts',
+    '@bacons/apple-targets',
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 } satisfies ExpoConfig;

@@ -7,7 +7,12 @@ import { ANDROID, IPHONE, linkedPackages, ROOT, WEAR } from './nativeProjects';
 
 const HEALTH_KIT = '@kingstinct/react-native-healthkit';
 const HEALTH_CONNECT = 'react-native-health-connect';
-const DEVICE_CODE = [...readdirSync(join(ROOT, 'modules')), HEALTH_KIT, HEALTH_CONNECT, '@bacons/apple-targets'];
+const DEVICE_CODE = [
+  ...readdirSync(join(ROOT, 'modules')),
+  HEALTH_KIT,
+  HEALTH_CONNECT,
+  '@bacons/apple-targets',
+];
 
 const namesIn = async (app) => [...(await linkedPackages(app)).keys()].sort();
 

@@ -12,7 +12,13 @@ export const ANDROID: NativeApp = { folder: '.', platform: 'android' };
 export const WEAR: NativeApp = { folder: 'wear', platform: 'android' };
 
 const UNCOPIED_NAMES = ['node_modules', '.git', '.expo', '.venv', 'dist', 'test-results'];
-const GENERATED_PROJECTS = ['ios', 'android', join('wear', 'android')];
+const GENERATED = [
+  'ios',
+  'android',
+  'wear/android',
+  'targets/watch/Bundled',
+  'targets/watch/Assets.xcassets',
+];
 
 async function runTool(tool: string, args: string[], cwd: string): Promise<string> {
   const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -23,7 +29,7 @@ async function runTool(tool: string, args: string[], cwd: string): Promise<strin
 export function copyRepository(): string {
   const copy = mkdtempSync(join(tmpdir(), 'onemat-prebuild-'));
   const filter = (path: string): boolean =>
-    !UNCOPIED_NAMES.includes(basename(path)) && !GENERATED_PROJECTS.includes(relative(ROOT, path));
+    !UNCOPIED_NAMES.includes(basename(path)) && !GENERATED.includes(relative(ROOT, path));
   cpSync(ROOT, copy, { recursive: true, filter });
   symlinkSync(join(ROOT, 'node_modules'), join(copy, 'node_modules'));
   return copy;

@@ -97,3 +97,71 @@ describe.each(filesLike('modules/*/expo-module.config.json').map(dirname))('%s',
     expect(callsTo(native, ['Events']).flatMap(stringsGivenTo)).toEqual(events);
   });
 });
+
+// What a compiler would catch after a change to a schema, and the rule that all words come from TypeScript.
+describe('the Apple Watch app', () => {
+  const trees = filesLike('targets/*.swift').map(treeOf);
+  const everywhere = (kind) => trees.flatMap((tree) => all(tree, kind));
+  const childrenOf = (node, kind) => node.children().filter((child) => child.kind() === kind);
+  const types = everywhere('class_declaration');
+  const membersOf = (type, kind) =>
+    childrenOf(type.field('body'), kind).map((member) => member.field('name').text().replaceAll('`', ''));
+
+  /** `default` has no pattern, so it is listed as itself. */
+  function casesIn(statement) {
+    return childrenOf(statement, 'switch_entry').flatMap((entry) => {
+      const patterns = childrenOf(entry, 'switch_pattern');
+      return patterns.length > 0 ? patterns.map((pattern) => pattern.text().match(/\w+/)[0]) : ['default'];
+    });
+  }
+
+  it('switches over every case of a generated type, with no default', () => {
+    const keyOf = (cases) => cases.toSorted().join();
+    const enums = new Map(
+      types.toReversed().map((type) => [keyOf(membersOf(type, 'enum_entry')), type.field('name').text()]),
+    );
+    const switched = everywhere('switch_statement').map((statement) => keyOf(casesIn(statement)));
+    expect(switched.filter((cases) => !enums.has(cases))).toEqual([]);
+    // Once where it is decoded, and once where it is acted on.
+    for (const name of ['HostCall', 'HostRequest', 'WatchScreen', 'WatchStatus'])
+      expect(switched.filter((cases) => enums.get(cases) === name)).toHaveLength(2);
+  });
+
+  it('leaves no case empty', () => {
+    const bodies = everywhere('switch_entry').map((entry) =>
+      childrenOf(entry, 'statements')[0]?.text().trim(),
+    );
+    expect(
+      bodies.filter((body) => [undefined, 'break', 'return', '()', 'EmptyView()'].includes(body)),
+    ).toEqual([]);
+  });
+
+  it.each([
+    ['Palette', 'Palette'],
+    ['glance', 'WatchGlance'],
+    ['ring', 'WatchRing'],
+    ['figure', 'WatchFigure'],
+    ['button', 'WatchButton'],
+    ['notice', 'WatchNotice'],
+    ['vitals', 'Vitals'],
+    ['layout', 'SheetLayout'],
+    ...['Idle', 'Work', 'Rest', 'Paused', 'End', 'Summary'].map((name) => ['model', name, `${name}Screen`]),
+  ])('reads from %s only what %s has', (value, typeName, within) => {
+    const named = (name) => types.find((type) => type.field('name').text() === name);
+    const read = (within ? [named(within)] : trees)
+      .flatMap((tree) => all(tree, 'navigation_expression'))
+      .filter((access) => access.child(0).text().match(/\w*$/)[0] === value)
+      .map((access) => access.field('suffix').text().slice(1));
+    expect(read).not.toEqual([]);
+    expect(membersOf(named(typeName), 'property_declaration')).toEqual(expect.arrayContaining(read));
+  });
+
+  it('shows no word of its own', () => {
+    const shown = trees
+      .flatMap((tree) => callsTo(tree, ['Text', 'Words', 'Label', 'Button', 'ProgressView']))
+      .map((call) => call.find({ rule: { kind: 'value_arguments' } }));
+    expect(shown).not.toEqual([]);
+    const literals = shown.flatMap((given) => all(given, 'line_str_text')).map((text) => text.text());
+    expect(literals.filter((text) => /\p{L}/u.test(text))).toEqual([]);
+  });
+});
