@@ -2,4 +2,4 @@ import type { MoveId } from '@/domain/moveId';
 
 export type FigureId = MoveId | 'greeting' | 'celebration' | 'seated';
 
-export type ByFigure<T> = Partial<Record<FigureId, T>>;
+export type ByFigure<T> = Record<FigureId, T>;

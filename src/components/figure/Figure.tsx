@@ -24,14 +24,10 @@ type Props = {
 
 /** The coach, as large as her whole move fits the view, with her mat on its bottom edge. */
 export function Figure({ figureId, side, playing, scheme, matColor, style }: Props): ReactElement {
-  const nextFrame = useMemo(() => {
-    const animation = ANIMATIONS[figureId];
-    return animation && playbackOf(animation, side);
-  }, [figureId, side]);
+  const nextFrame = useMemo(() => playbackOf(ANIMATIONS[figureId], side), [figureId, side]);
 
   const draw = useCallback<Draw>(
     (skia, canvas, size) => {
-      if (!nextFrame) return;
       const { scene, ...placing } = nextFrame(performance.now(), playing);
       paintScene(skia, canvas, scene, { ...placing, size, palette: PALETTES[scheme], matColor });
     },
@@ -40,7 +36,7 @@ export function Figure({ figureId, side, playing, scheme, matColor, style }: Pro
 
   const still = (
     <Image
-      source={STILLS[figureId]?.[scheme]}
+      source={STILLS[figureId][scheme]}
       contentFit="contain"
       contentPosition="bottom"
       accessibilityLabel=""
