@@ -36,9 +36,13 @@ export function secondsToEnd(place: Place): number {
   return secondsLeft(place) + totalSeconds(place.steps.slice(place.stepIndex + 1));
 }
 
-/** Both sides of a sided move count as one. */
+/** Both sides of a sided move count as one move, which its left side opens. */
+export function opensMove(step: Step): boolean {
+  return step.kind === 'work' && step.side !== 'right';
+}
+
 export function countMoves(steps: readonly Step[]): number {
-  return steps.filter((step) => step.kind === 'work' && step.side !== 'right').length;
+  return steps.filter(opensMove).length;
 }
 
 /** The 3 of "3/8". A rest belongs to the move that follows it. */
