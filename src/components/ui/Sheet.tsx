@@ -1,0 +1,61 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACE } from '@/theme/metrics';
+import { themedStyles } from '@/theme/usePalette';
+
+import { Text } from './Text';
+
+type Props = PropsWithChildren<{ title: string; note?: string; onClose: () => void }>;
+
+/** A question from the bottom of the screen. It is open for as long as it is mounted. */
+export function Sheet({ title, note, onClose, children }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      animationType="fade"
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View
+          style={[styles.outside, { minHeight: top + SPACE.lg }]}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <View style={styles.sheet}>
+          <ScrollView contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
+            <View style={styles.words}>
+              <Text variant="title" size={24} role="heading">
+                {title}
+              </Text>
+              {note !== undefined && <Text aria-live="polite">{note}</Text>}
+            </View>
+            {children}
+          </ScrollView>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((palette) =>
+  StyleSheet.create({
+    scrim: { backgroundColor: palette.scrim, flex: 1 },
+    outside: { flexGrow: 1 },
+    sheet: {
+      backgroundColor: palette.card,
+      borderTopLeftRadius: RADIUS.xl,
+      borderTopRightRadius: RADIUS.xl,
+      flexShrink: 1,
+      overflow: 'hidden',
+    },
+    content: { gap: SPACE.sm, padding: SPACE.lg },
+    words: { gap: SPACE.sm, paddingHorizontal: SPACE.xs, paddingVertical: SPACE.sm },
+  }),
+);
