@@ -1,0 +1,3 @@
+import { MainTabs } from '@/shell/MainTabs';
+
+export default MainTabs;

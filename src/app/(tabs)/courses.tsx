@@ -1,0 +1,3 @@
+import { CoursesScreen } from '@/features/courses/screens/CoursesScreen';
+
+export default CoursesScreen;

@@ -1,0 +1,3 @@
+import { TodayScreen } from '@/features/today/screens/TodayScreen';
+
+export default TodayScreen;

@@ -1,0 +1,3 @@
+import { CreditsScreen } from '@/features/settings/screens/CreditsScreen';
+
+export default CreditsScreen;

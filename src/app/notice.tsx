@@ -1,0 +1,3 @@
+import { NoticeScreen } from '@/features/notice/screens/NoticeScreen';
+
+export default NoticeScreen;

@@ -1,0 +1,3 @@
+import { PaywallScreen } from '@/features/paywall/screens/PaywallScreen';
+
+export default PaywallScreen;

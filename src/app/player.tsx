@@ -1,0 +1,3 @@
+import { PlayerScreen } from '@/features/player/screens/PlayerScreen';
+
+export default PlayerScreen;

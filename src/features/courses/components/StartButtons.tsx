@@ -1,0 +1,58 @@
+import { router, useNavigation } from 'expo-router';
+import Play from 'lucide-react-native/icons/play';
+import Watch from 'lucide-react-native/icons/watch';
+import { type ReactElement, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import type { CourseEntry } from '@/data/courses';
+import type { Device } from '@/domain/device';
+import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
+import { chooseCourse, startCourse } from '@/store/workoutCommands';
+
+import { OpenWorkoutSheet } from './OpenWorkoutSheet';
+import { WatchStartSheet } from './WatchStartSheet';
+
+export function StartButtons({ course }: { course: CourseEntry }): ReactElement {
+  const { t } = useTranslation();
+  const dispatch = usePhoneDispatch();
+  const navigation = useNavigation();
+  const reach = usePhoneSelector((state) => state.workouts.reach);
+  const obstacle = reach === 'reachable' || reach === 'asleep' ? null : reach;
+  const [waitingFor, setWaitingFor] = useState<Device | null>(null);
+
+  useEffect(() => dispatch(chooseCourse(course)), [course, dispatch]);
+
+  async function start(on: Device): Promise<void> {
+    // The second tap of a double tap lands while the Player is already coming up.
+    if (!navigation.isFocused()) return;
+    setWaitingFor(null);
+    const outcome = await dispatch(startCourse(course, on));
+    if (outcome === 'started') router.navigate('/player');
+    else if (outcome === 'locked') router.navigate('/paywall');
+    else if (outcome === 'busy') setWaitingFor(on);
+  }
+
+  return (
+    <>
+      <Button label={t('course.startOnPhone')} icon={Play} iconFilled onPress={() => start('phone')} />
+      <Button
+        label={t('course.startOnWatch')}
+        icon={Watch}
+        tone="secondary"
+        disabled={obstacle !== null}
+        onPress={() => start('watch')}
+      />
+      {obstacle && (
+        <Text variant="small" centered aria-live="polite">
+          {t(`course.${obstacle}`)}
+        </Text>
+      )}
+      {waitingFor && (
+        <OpenWorkoutSheet onEnded={() => start(waitingFor)} onClose={() => setWaitingFor(null)} />
+      )}
+      <WatchStartSheet onStartOnPhone={() => start('phone')} />
+    </>
+  );
+}
