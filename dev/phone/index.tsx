@@ -1,0 +1,45 @@
+import { registerRootComponent } from 'expo';
+
+import { APP_VERSION } from '@/services/appVersion';
+import { createDeviceAudio } from '@/services/audio/deviceAudio';
+import { vibratePhone } from '@/services/haptics/phoneHaptics';
+import { onForeground } from '@/services/lifecycle/foreground';
+import { PhoneApp } from '@/shell/PhoneApp';
+import { launchPhoneStore } from '@/store/phoneStore';
+
+import { connectToPage } from '../frame/connect';
+import { declareFonts } from '../frame/fonts';
+
+declareFonts();
+
+const launch = connectToPage('phone').then(({ services, page, onStoreChange, onIncomingCall }) => {
+  const audio = createDeviceAudio(services.clock.pulse);
+  const { getProducts, purchase, restore, currentEntitlement, openSubscriptions } = page;
+  return launchPhoneStore({
+    ...services,
+    billing: {
+      getProducts,
+      purchase,
+      restore,
+      currentEntitlement,
+      openSubscriptions,
+      onChange: onStoreChange,
+    },
+    usage: page,
+    audio: {
+      ...audio,
+      onInterruption(listener) {
+        audio.onInterruption(listener);
+        onIncomingCall(listener);
+      },
+    },
+    vibrate: vibratePhone,
+    lifecycle: {
+      onForeground,
+      onCrash: (listener) => window.addEventListener('error', ({ error }) => void listener(error)),
+    },
+    appVersion: APP_VERSION,
+  });
+});
+
+registerRootComponent(() => <PhoneApp launch={launch} />);

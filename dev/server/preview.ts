@@ -1,0 +1,3 @@
+import { serveBuiltApps } from './builtApps';
+
+void serveBuiltApps();
