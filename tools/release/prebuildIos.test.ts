@@ -138,10 +138,11 @@ describe('the Apple Watch app', () => {
     );
   });
 
-  it('holds the very bundle that the tests run, and the frames of every move', () => {
+  it('holds the very bundle that the tests run, and the frames of every move as JPEG', () => {
     expect(textOf('Bundled/core.jsbundle') === buildBundle()).toBe(true);
     expect(JSON.parse(textOf('Bundled/watchFrames.json'))).toEqual(FRAMES);
-    expect(Object.keys(FRAMES).filter((id) => !existsSync(inTarget(`Bundled/${id}.webp`)))).toEqual([]);
+    const magicOf = (id) => readFileSync(inTarget(`Bundled/${id}.jpg`)).toString('hex', 0, 3);
+    expect(new Set(Object.keys(FRAMES).map(magicOf))).toEqual(new Set(['ffd8ff']));
   });
 
   it('gets its pods from the Podfile, which finds the target by the name of its folder', () => {
