@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 
 import { APP_VERSION } from '@/services/appVersion';
 import { createDeviceAudio } from '@/services/audio/deviceAudio';
+import { onEarbudsLost } from '@/services/audio/earbuds';
 import { createDeviceBilling } from '@/services/billing/deviceBilling';
 import { createDeviceClock } from '@/services/clock/deviceClock';
 import { vibratePhone } from '@/services/haptics/phoneHaptics';
@@ -23,7 +24,7 @@ const launch = launchPhoneStore({
   health: createDeviceHealth(),
   billing: createDeviceBilling(),
   usage: null,
-  audio: createDeviceAudio(clock.pulse),
+  audio: createDeviceAudio(clock.pulse, onEarbudsLost),
   vibrate: vibratePhone,
   lifecycle: createDeviceLifecycle(clock.timeouts),
   locale: deviceLocale,

@@ -13,7 +13,6 @@ import { declareFonts } from '../frame/fonts';
 declareFonts();
 
 const launch = connectToPage('phone').then(({ services, page, onStoreChange, onIncomingCall }) => {
-  const audio = createDeviceAudio(services.clock.pulse);
   const { getProducts, purchase, restore, currentEntitlement, openSubscriptions } = page;
   return launchPhoneStore({
     ...services,
@@ -26,13 +25,7 @@ const launch = connectToPage('phone').then(({ services, page, onStoreChange, onI
       onChange: onStoreChange,
     },
     usage: page,
-    audio: {
-      ...audio,
-      onInterruption(listener) {
-        audio.onInterruption(listener);
-        onIncomingCall(listener);
-      },
-    },
+    audio: createDeviceAudio(services.clock.pulse, onIncomingCall),
     vibrate: vibratePhone,
     lifecycle: {
       onForeground,

@@ -1,4 +1,4 @@
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { FREE_COURSE } from '@/data/courses';
 import { DAY_MS } from '@/domain/day';
@@ -40,6 +40,19 @@ test.each(['phone', 'watch'])(
     expect(kills).toBeGreaterThan(10);
   },
 );
+
+test('a result that comes back while its save is slow is written only once', async () => {
+  const writeWorkout = vi.fn(health.connect('watch').writeWorkout);
+  vi.spyOn(health, 'connect').mockReturnValue({ ...health.connect('watch'), writeWorkout });
+  await watch.launch();
+  await watch.start();
+  await seconds(89.5);
+  watch.faults.writeDelayMs = 50;
+  await seconds(0.51);
+  await watch.runtime().health.refreshAccess();
+  await seconds(10);
+  expect(writeWorkout).toHaveBeenCalledOnce();
+});
 
 test('a write whose reply is lost is retried and leaves one entry', async () => {
   phone.faults.losesHealthReply = true;

@@ -36,7 +36,8 @@ function entryOf({ id, courseId, result }: WriteHealth): HealthEntry {
 /** Talks to the health store on a line of its own, so that a slow store never holds up a save. */
 export function createHealthWriter({ health, clock }: Ports, report: (input: Input) => void): HealthWriter {
   const inOrder = createInOrder();
-  const underWay = new Set<string>();
+  // An effect waits for its save, so it can arrive when the same write is under way or already done.
+  const takenOn = new Set<string>();
 
   async function learnAccess(answer: Promise<HealthAccess>): Promise<HealthAccess> {
     const access = await answer.catch((): HealthAccess => 'unavailable');
@@ -61,11 +62,11 @@ export function createHealthWriter({ health, clock }: Ports, report: (input: Inp
   function write(effect: WriteHealth): void {
     const entry = entryOf(effect);
     const key = `${entry.id}/${entry.version}`;
-    if (underWay.has(key)) return;
-    underWay.add(key);
+    if (takenOn.has(key)) return;
+    takenOn.add(key);
     void inOrder(async () => {
       const written = await tryWrite(entry);
-      underWay.delete(key);
+      if (!written) takenOn.delete(key);
       report({ type: 'healthWrite', id: entry.id, version: entry.version, written });
     });
   }

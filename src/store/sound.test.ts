@@ -34,7 +34,7 @@ beforeEach(async () => {
   vi.stubGlobal('setTimeout', (callback, ms = 0) => world.time.after(ms, () => timersRun && callback()));
   vi.stubGlobal('clearTimeout', (cancel) => cancel?.());
   const clock = { ...createDeviceClock(), wallMs: world.phone.wallMs };
-  store = await installPhoneApp(world).launch({ clock, audio: createDeviceAudio(clock.pulse) });
+  store = await installPhoneApp(world).launch({ clock, audio: createDeviceAudio(clock.pulse, () => {}) });
 });
 
 afterEach(() => {

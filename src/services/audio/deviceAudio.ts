@@ -21,8 +21,14 @@ async function claimAudio(): Promise<void> {
   await setIsAudioActiveAsync(true);
 }
 
-/** `onPulse` is called several times a second while the loop plays, also when the screen is locked. */
-export function createDeviceAudio(onPulse: () => void): AudioOutput {
+/**
+ * `onPulse` is called several times a second while the loop plays, also when the screen is locked.
+ * `onOtherInterruption` reports the interruptions that expo-audio does not notice.
+ */
+export function createDeviceAudio(
+  onPulse: () => void,
+  onOtherInterruption: AudioOutput['onInterruption'],
+): AudioOutput {
   const interruptions = createSignal();
   let channels: { music: Channel; voice: Channel } | null = null;
   let claim: Promise<unknown> | null = null;
@@ -63,6 +69,7 @@ export function createDeviceAudio(onPulse: () => void): AudioOutput {
     channels?.music.pause();
   }
 
+  onOtherInterruption(interruptions.emit);
   return {
     playMusic(wanted, title) {
       const { music } = open();
