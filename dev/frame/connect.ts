@@ -7,8 +7,7 @@ import type { Device, Reach } from '@/domain/device';
 import type { Ports } from '@/runtime/ports';
 import { createSignal, type Signal } from '@/runtime/signal';
 import { createDeviceClock, type DeviceClock } from '@/services/clock/deviceClock';
-import type { HealthStore } from '@/services/health/healthStore';
-import type { Locale } from '@/services/locale/locale';
+import type { PhoneServices } from '@/services/phoneServices';
 
 import { channelTo } from '../page/channel';
 import type { AppCalls, Conditions, PageCalls } from '../page/protocol';
@@ -18,7 +17,7 @@ import { sampleHistory, storeWorkouts } from '../standIns/sampleHistory';
 
 type Connection = {
   /** The services that phone and watch have in common. */
-  services: Omit<Ports, 'vibrate'> & { clock: DeviceClock; health: HealthStore; locale: Locale };
+  services: Omit<Ports, 'vibrate'> & Pick<PhoneServices, 'health' | 'locale'> & { clock: DeviceClock };
   page: PageCalls;
   onStoreChange: Signal<void>['on'];
   onIncomingCall: Signal<void>['on'];
@@ -73,7 +72,11 @@ export async function connectToPage(device: Device): Promise<Connection> {
       clock,
       health: page,
       newId: randomUUID,
-      locale: { tag: () => conditions.localeTag, onChange: changes.on },
+      locale: {
+        tag: () => conditions.localeTag,
+        uses24Hours: () => conditions.localeTag !== 'en-US',
+        onChange: changes.on,
+      },
       transport: {
         send,
         queue,

@@ -9,12 +9,12 @@ import type { LinkStandIn } from '../standIns/link';
 /** Thursday 7 January 2027, noon in UTC. */
 export const START_WALL_MS = Date.UTC(2027, 0, 7, 12);
 
-export type Happening =
+type Happening =
   | { type: 'stored'; key: string; text: string }
   | { type: 'sent' | 'received'; text: string }
   | { type: 'killed' };
 
-export type Faults = {
+type Faults = {
   wallOffsetMs: number;
   utcOffsetMinutes: (wallMs: number) => number;
   lateMs: () => number;

@@ -5,6 +5,7 @@ import { launchPhoneStore, type PhoneStore } from '@/store/phoneStore';
 
 import { type BillingStandIn, createBillingStandIn } from '../standIns/billing';
 import { createUsageStandIn, type UsageStandIn } from '../standIns/usage';
+
 import type { World } from './world';
 
 const nothing = (): void => undefined;
@@ -41,7 +42,7 @@ export function installPhoneApp({ phone, time }: World): PhoneApp {
       usage: usage.sink,
       audio: SILENCE,
       lifecycle: { onForeground: fronts.on, onCrash: crashes.on },
-      locale: { tag: () => 'en-GB', onChange: () => nothing },
+      locale: { tag: () => 'en-GB', uses24Hours: () => true, onChange: () => nothing },
       appVersion: '1.0.0',
       ...overrides,
     });

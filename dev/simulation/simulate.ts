@@ -4,6 +4,7 @@ import { DAY_MS } from '@/domain/day';
 import { type Device, DEVICES } from '@/domain/device';
 
 import { flaky, STEADY } from '../standIns/link';
+
 import { keepLedger } from './ledger';
 import { createReferee, type Referee } from './promises';
 import { type Schedule, type ScheduledEvent, schedules } from './schedule';
@@ -50,7 +51,7 @@ async function play(schedule: Schedule): Promise<Referee> {
   }
 
   /** The user opens the app first, if it is not running. */
-  async function use(event: Extract<ScheduledEvent, { device: Device }>): Promise<void> {
+  async function handle(event: Extract<ScheduledEvent, { device: Device }>): Promise<void> {
     const gadget = world[event.device];
     await open(event.device);
     if (gadget.isFrozen() || !gadget.isAlive()) return;
@@ -99,7 +100,7 @@ async function play(schedule: Schedule): Promise<Referee> {
     else if (event.type === 'health') setHealth(event.fault);
     else if (event.type === 'nextDay') DEVICES.forEach((device) => setClock(device, DAY_MS));
     else if (event.type === 'setClock') setClock(event.device, event.byMs);
-    else await use(event);
+    else await handle(event);
     await world.time.pass(thenMs);
     referee.afterStep();
   }

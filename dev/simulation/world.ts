@@ -9,6 +9,7 @@ import type { Snapshot } from '@/runtime/snapshot';
 
 import { createHealthStandIn, type HealthStandIn } from '../standIns/health';
 import { createLinkStandIn, type LinkStandIn } from '../standIns/link';
+
 import { createHardware, type Hardware } from './hardware';
 import { createVirtualTime, type VirtualTime } from './virtualTime';
 
@@ -29,7 +30,7 @@ export const SHORT_COURSE: Course = {
 };
 
 /** A device with the shipped runtime on it, and a user's fingers. */
-export type Gadget = Hardware & {
+type Gadget = Hardware & {
   /** Starts the app, killing it first if it runs. `launch` also waits until it is up. */
   wake: () => void;
   launch: () => Promise<void>;

@@ -1,3 +1,4 @@
+import { lightFormat } from 'date-fns/lightFormat';
 import type { TFunction } from 'i18next';
 
 import { type Day, DAY_MS } from '@/domain/day';
@@ -16,8 +17,7 @@ export function formatDay(t: TFunction, day: Day, style: 'initial' | 'short' | '
   });
 }
 
-/** English follows its region's 12 or 24 hours. Every other language here uses 24. */
-export function formatTime(wallMs: number, localeTag: string): string {
-  const locale = /^en-[A-Z]{2}$/.test(localeTag) ? localeTag : 'en-GB';
-  return new Date(wallMs).toLocaleTimeString(locale, { hour: 'numeric', minute: '2-digit' });
+export function formatTime(t: TFunction, wallMs: number, uses24Hours: boolean): string {
+  if (uses24Hours) return lightFormat(wallMs, 'HH:mm');
+  return t(new Date(wallMs).getHours() < 12 ? 'dates.am' : 'dates.pm', { time: lightFormat(wallMs, 'h:mm') });
 }

@@ -15,6 +15,6 @@ export type PhoneServices = Ports & {
   usage: UsageSink | null;
   audio: AudioOutput;
   lifecycle: Lifecycle;
-  locale: Locale;
+  locale: Locale & { uses24Hours: () => boolean };
   appVersion: string;
 };

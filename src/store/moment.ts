@@ -1,4 +1,5 @@
 import { DAY_MS, dayAt } from '@/domain/day';
+import { languageOfLocale } from '@/domain/language';
 
 import { foregrounded, momentChanged } from './slices';
 import type { Wiring } from './wiring';
@@ -9,14 +10,19 @@ const LOOK_EVERY_MS = 1000;
 
 /** Keeps the date, the hour and the language current, so that open screens move to a new day by themselves. */
 export function followMoment({ services: { clock, locale, lifecycle }, dispatch, getState }: Wiring): void {
-  function look(localeTag = getState().moment.localeTag): void {
+  function look(): void {
     const wallMs = clock.wallMs();
     const offset = clock.utcOffsetMinutes(wallMs);
+    const today = dayAt(wallMs, offset);
     const hour = Math.floor(((wallMs + offset * MINUTE_MS) % DAY_MS) / HOUR_MS);
     const known = getState().moment;
-    if (Math.abs(wallMs - known.wallMs) < MINUTE_MS && hour === known.hour && localeTag === known.localeTag)
-      return;
-    dispatch(momentChanged({ wallMs, today: dayAt(wallMs, offset), hour, localeTag }));
+    const isSame =
+      Math.abs(wallMs - known.wallMs) < MINUTE_MS && hour === known.hour && today === known.today;
+    if (!isSame) dispatch(momentChanged({ wallMs, today, hour }));
+  }
+
+  function readLocale(): void {
+    dispatch(momentChanged({ language: languageOfLocale(locale.tag()), uses24Hours: locale.uses24Hours() }));
   }
 
   function keepLooking(): void {
@@ -24,9 +30,9 @@ export function followMoment({ services: { clock, locale, lifecycle }, dispatch,
     clock.timeouts.after(LOOK_EVERY_MS, keepLooking);
   }
 
-  look(locale.tag());
+  readLocale();
   keepLooking();
-  locale.onChange(() => look(locale.tag()));
+  locale.onChange(readLocale);
   lifecycle.onForeground(() => {
     look();
     dispatch(foregrounded());

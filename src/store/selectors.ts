@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import { COURSES, FREE_COURSE } from '@/data/courses';
 import { accessEndOf, hasFullAccess, type ProductId } from '@/domain/access';
 import type { Day } from '@/domain/day';
-import { type Language, languageOfLocale } from '@/domain/language';
+import type { Language } from '@/domain/language';
 import {
   countedDays,
   coursesByRecency,
@@ -19,7 +19,7 @@ import type { PhoneState } from './slices';
 export const selectWorkout = (state: PhoneState): WorkoutView | null => state.workouts.workout;
 export const selectSessions = (state: PhoneState): readonly Session[] => state.workouts.sessions;
 export const selectToday = (state: PhoneState): Day => state.moment.today;
-export const selectLanguage = (state: PhoneState): Language => languageOfLocale(state.moment.localeTag);
+export const selectLanguage = (state: PhoneState): Language => state.moment.language;
 const selectDigests = (state: PhoneState): readonly MonthDigest[] => state.workouts.digests;
 
 export function selectSession(state: PhoneState, id: string): Session | undefined {

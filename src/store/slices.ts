@@ -2,13 +2,16 @@ import { combineSlices, createAction, createSlice, type PayloadAction } from '@r
 
 import type { Entitlement } from '@/domain/access';
 import type { Day } from '@/domain/day';
+import type { Language } from '@/domain/language';
 import { DEFAULT_SETTINGS, type Settings } from '@/domain/settings';
 import { enqueue, type UsageEvent } from '@/domain/usage';
 import type { Result } from '@/domain/workout/copy';
 import type { Snapshot } from '@/runtime/snapshot';
 
-/** The time to the minute, and the device's language. */
-export type Moment = { wallMs: number; today: Day; hour: number; localeTag: string };
+/** The time to the minute, and how the device writes it. */
+type Moment = { wallMs: number; today: Day; hour: number; language: Language; uses24Hours: boolean };
+
+const BEFORE_LAUNCH: Moment = { wallMs: 0, today: 0, hour: 0, language: 'en', uses24Hours: true };
 
 /** What is stored has been read. */
 export const launched = createAction('app/launched');
@@ -66,8 +69,10 @@ const usage = createSlice({
 
 const moment = createSlice({
   name: 'moment',
-  initialState: { wallMs: 0, today: 0, hour: 0, localeTag: 'en' } satisfies Moment as Moment,
-  reducers: { momentChanged: (_, { payload }: PayloadAction<Moment>) => payload },
+  initialState: BEFORE_LAUNCH,
+  reducers: {
+    momentChanged: (state, { payload }: PayloadAction<Partial<Moment>>) => ({ ...state, ...payload }),
+  },
 });
 
 const player = createSlice({

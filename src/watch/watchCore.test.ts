@@ -10,6 +10,7 @@ import { chooseCourse, startCourse } from '@/store/workoutCommands';
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
 import { createWorld } from '../../dev/simulation/world';
 import { createSensorsStandIn } from '../../dev/standIns/sensors';
+
 import { startWatchCore } from './watchCore';
 import { WatchViewSchema } from './watchView';
 
@@ -100,7 +101,9 @@ test('when the leading phone falls silent it offers to take over', async () => {
 });
 
 test('the last course travels with language, vibration and the end of access, and starts with no phone near', async () => {
-  const phone = await installPhoneApp(world).launch({ locale: { tag: () => 'ja-JP', onChange: () => {} } });
+  const phone = await installPhoneApp(world).launch({
+    locale: { tag: () => 'ja-JP', uses24Hours: () => true, onChange: () => {} },
+  });
   await phone.dispatch(purchase('monthly'));
   phone.dispatch(settingsChanged({ vibrationOn: false }));
   phone.dispatch(chooseCourse(courseById('desk_break')));

@@ -33,6 +33,8 @@ export const phone = {
     shortWeekdays: 'Mon,Tue,Wed,Thu,Fri,Sat,Sun',
     initials: 'M,T,W,T,F,S,S',
     initial: '{{initial}}',
+    am: '{{time}} AM',
+    pm: '{{time}} PM',
     short: '{{shortWeekday}} {{date}} {{month}}',
     long: '{{weekday}} {{date}} {{month}}',
     month: '{{month}} {{year}}',

@@ -1,4 +1,5 @@
 import type { phone as english } from '../en/phone';
+
 import { pages } from './pages';
 
 export const phone: typeof english = {
@@ -28,6 +29,8 @@ export const phone: typeof english = {
     shortWeekdays: '月,火,水,木,金,土,日',
     initials: '月,火,水,木,金,土,日',
     initial: '{{initial}}',
+    am: '午前{{time}}',
+    pm: '午後{{time}}',
     short: '{{month}}{{date}}日（{{shortWeekday}}）',
     long: '{{month}}{{date}}日 {{weekday}}',
     month: '{{year}}年{{month}}',

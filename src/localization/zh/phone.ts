@@ -1,4 +1,5 @@
 import type { phone as english } from '../en/phone';
+
 import { pages } from './pages';
 
 export const phone: typeof english = {
@@ -28,6 +29,8 @@ export const phone: typeof english = {
     shortWeekdays: '周一,周二,周三,周四,周五,周六,周日',
     initials: '一,二,三,四,五,六,日',
     initial: '{{initial}}',
+    am: '上午{{time}}',
+    pm: '下午{{time}}',
     short: '{{month}}{{date}}日 {{shortWeekday}}',
     long: '{{month}}{{date}}日 {{weekday}}',
     month: '{{year}}年{{month}}',

@@ -1,7 +1,11 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 import { onForeground } from '../lifecycle/foreground';
-import type { Locale } from './locale';
+import type { PhoneServices } from '../phoneServices';
 
-// The language is changed in the system's settings, so coming back is the time to look again.
-export const deviceLocale: Locale = { tag: () => getLocales()[0].languageTag, onChange: onForeground };
+export const deviceLocale: PhoneServices['locale'] = {
+  tag: () => getLocales()[0].languageTag,
+  uses24Hours: () => getCalendars()[0].uses24hourClock ?? true,
+  // Both are changed in the system's settings, so coming back is the time to look again.
+  onChange: onForeground,
+};

@@ -1,11 +1,9 @@
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import Watch from 'lucide-react-native/icons/watch';
-import { type ReactElement, useRef } from 'react';
+import { lazy, type ReactElement, Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
@@ -18,22 +16,17 @@ import type { Session } from '@/domain/workout/view';
 import { formatTime } from '@/localization/dates';
 import { usePhoneSelector } from '@/store/hooks';
 import { SPACE } from '@/theme/metrics';
-import { themedStyles } from '@/theme/usePalette';
 
 import { sessionFacts } from '../sessionFacts';
 
+// The gesture library is large and only this needs it, so the rows are drawn first.
+const SwipeToDelete = lazy(() => import('./SwipeToDelete'));
+
 export function SessionRow({ session, onDelete }: { session: Session; onDelete: () => void }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-  const swipeable = useRef<SwipeableMethods>(null);
-  const localeTag = usePhoneSelector((state) => state.moment.localeTag);
+  const uses24Hours = usePhoneSelector((state) => state.moment.uses24Hours);
   const title = t(`courses.${session.courseId}.title`);
-  const time = formatTime(session.endedAt, localeTag);
-
-  function askAfterSwipe(): void {
-    swipeable.current?.close();
-    onDelete();
-  }
+  const time = formatTime(t, session.endedAt, uses24Hours);
 
   const subtitle = (
     <>
@@ -48,45 +41,29 @@ export function SessionRow({ session, onDelete }: { session: Session; onDelete: 
       </Inline>
     </>
   );
+  const row = (
+    <Row
+      testID="history-row"
+      picture={<CourseCover course={courseById(session.courseId)} />}
+      title={title}
+      subtitle={subtitle}
+      trailing={
+        <View style={styles.delete}>
+          <IconButton
+            icon={Trash}
+            label={t('history.deleteNamed', { title })}
+            color="secondaryText"
+            onPress={onDelete}
+          />
+        </View>
+      }
+    />
+  );
   return (
-    <GestureHandlerRootView style={styles.beneath}>
-      <Swipeable
-        ref={swipeable}
-        childrenContainerStyle={styles.row}
-        onSwipeableOpen={askAfterSwipe}
-        renderRightActions={() => (
-          <View style={styles.action}>
-            <Icon icon={Trash} size={24} color="danger" />
-          </View>
-        )}
-      >
-        <Row
-          testID="history-row"
-          picture={<CourseCover course={courseById(session.courseId)} />}
-          title={title}
-          subtitle={subtitle}
-          trailing={
-            <View style={styles.delete}>
-              <IconButton
-                icon={Trash}
-                label={t('history.deleteNamed', { title })}
-                color="secondaryText"
-                onPress={onDelete}
-              />
-            </View>
-          }
-        />
-      </Swipeable>
-    </GestureHandlerRootView>
+    <Suspense fallback={row}>
+      <SwipeToDelete onSwipe={onDelete}>{row}</SwipeToDelete>
+    </Suspense>
   );
 }
 
-const useStyles = themedStyles((palette) =>
-  StyleSheet.create({
-    beneath: { backgroundColor: palette.dangerTint },
-    row: { backgroundColor: palette.card },
-    when: { flex: 1 },
-    action: { alignItems: 'center', justifyContent: 'center', width: 88 },
-    delete: { marginHorizontal: -SPACE.sm },
-  }),
-);
+const styles = StyleSheet.create({ when: { flex: 1 }, delete: { marginHorizontal: -SPACE.sm } });
