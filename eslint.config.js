@@ -42,9 +42,21 @@ const toolingZone = {
 };
 
 module.exports = defineConfig([
-  { ignores: ['**/dist', '**/.expo', '**/.venv', 'ios', 'android', 'wear/android', '**/expo-env.d.ts'] },
+  {
+    ignores: [
+      '**/dist',
+      '**/.expo',
+      '**/.venv',
+      'ios',
+      'android',
+      'wear/android',
+      '**/expo-env.d.ts',
+      'targets/watch/Bundled',
+    ],
+  },
   expo,
   {
+    settings: { 'import/internal-regex': '^@/' },
     // These parse every dependency, and TypeScript already covers them.
     rules: {
       'import/namespace': 'off',
@@ -63,8 +75,7 @@ module.exports = defineConfig([
         {
           alphabetize: { order: 'asc', caseInsensitive: true },
           'newlines-between': 'always',
-          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
         },
       ],
       'max-lines': ['error', 500],

@@ -1,3 +1,4 @@
+/* global __dirname */
 const { getDefaultConfig } = require('expo/metro-config');
 
 /** One Metro set-up for all four entries. It resolves every module alike in each, so nothing is swapped. */

@@ -2,13 +2,14 @@ import type { Reach } from '@/domain/device';
 import type { LinkTransport } from '@/runtime/ports';
 import { createSignal } from '@/runtime/signal';
 
-import { plainTimer } from './plainTimer';
 import { AppleLinkDouble } from '../doubles/appleLink';
 import { HealthKitDouble } from '../doubles/healthKit';
 import { androidTransport, iosTransport } from '../doubles/launch';
 import { ReactNativeDouble } from '../doubles/reactNative';
 import { WearNetwork } from '../doubles/wearLink';
 import { createLinkStandIn } from '../standIns/link';
+
+import { plainTimer } from './plainTimer';
 
 type LinkRig = {
   phone: LinkTransport;

@@ -1,10 +1,11 @@
 import type { Sensors } from '@/services/sensors/sensors';
 
-import { plainTimer } from './plainTimer';
 import { onWearOs } from '../doubles/launch';
 import { ReactNativeDouble } from '../doubles/reactNative';
 import { WearWorkoutDouble } from '../doubles/wearWorkout';
 import { createSensorsStandIn } from '../standIns/sensors';
+
+import { plainTimer } from './plainTimer';
 
 /** Each gives sensors on the wrist of someone who is working out. */
 export const SENSOR_RIGS: Record<string, () => Promise<Sensors>> = {

@@ -5,6 +5,7 @@ import type { StoreMode } from '../standIns/billing';
 import type { HealthMode } from '../standIns/health';
 import { flaky, STEADY } from '../standIns/link';
 import type { SinkMode } from '../standIns/usage';
+
 import { createFrames } from './frames';
 import type { Conditions } from './protocol';
 import { createSurroundings } from './surroundings';

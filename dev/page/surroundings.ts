@@ -6,6 +6,7 @@ import { type BillingStandIn, createBillingStandIn, type StoreAccount } from '..
 import { createHealthStandIn, type HealthRecords, type HealthStandIn } from '../standIns/health';
 import { createLinkStandIn, type LinkStandIn } from '../standIns/link';
 import { createUsageStandIn, type UsageStandIn } from '../standIns/usage';
+
 import type { AppCalls, Conditions, PageCalls, Preparation } from './protocol';
 
 const KEY = 'onemat-dev';

@@ -15,9 +15,10 @@ import {
 } from '@/watch/apple/protocol';
 import type { WatchAction, WatchView } from '@/watch/watchView';
 
+import type { World } from '../simulation/world';
+
 import { type ScriptCall, startEngine } from './engine';
 import { createWorkoutDaemon, type WorkoutDaemon } from './workoutDaemon';
-import type { World } from '../simulation/world';
 
 /** Long enough for the app to lose its time if it lets go too soon. */
 const ANSWER_MS = 10;

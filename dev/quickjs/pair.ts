@@ -1,8 +1,9 @@
 import type { Session } from '@/domain/workout/view';
 
-import { type AppleWatch, wearAppleWatch } from './appleWatch';
 import { buildBundle } from '../../tools/appleWatch/bundle';
 import { createWorld, type World } from '../simulation/world';
+
+import { type AppleWatch, wearAppleWatch } from './appleWatch';
 
 const bundle = buildBundle();
 

@@ -2,9 +2,10 @@ import { describe, expect, it } from 'vitest';
 
 import { COURSES } from '@/data/courses';
 
-import { launchPair } from './pair';
 import { SHORT_COURSE } from '../simulation/world';
 import { STEADY } from '../standIns/link';
+
+import { launchPair } from './pair';
 
 const LEADS = { role: 'mirroring', running: true };
 

@@ -2,8 +2,9 @@ import { expect, it } from 'vitest';
 
 import { FREE_COURSE } from '@/data/courses';
 
-import { launchPair } from './pair';
 import { msInto } from '../simulation/world';
+
+import { launchPair } from './pair';
 
 const MOVES = FREE_COURSE.moveIds.length;
 

@@ -5,6 +5,7 @@ import sirv from 'sirv';
 import { DEVICES } from '@/domain/device';
 
 import { ROOT, runExpo } from '../../tools/expo';
+
 import { PORTS, serve, servePage } from './page';
 
 /** Builds both dev entries optimised, and serves them with the page. */

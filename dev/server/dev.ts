@@ -3,6 +3,7 @@ import { pipeline } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 
 import { startExpo } from '../../tools/expo';
+
 import { PORTS, servePage } from './page';
 
 /** Has Metro build what a page loads, waiting for it to start if need be. */

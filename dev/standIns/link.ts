@@ -28,7 +28,7 @@ export type LinkStandIn = {
 
 type App = { reaches: Signal<Reach>; messages: Signal<string>; isListening: boolean; toldReach: Reach };
 
-export const OTHER: Record<Device, Device> = { phone: 'watch', watch: 'phone' };
+const OTHER: Record<Device, Device> = { phone: 'watch', watch: 'phone' };
 
 export function createLinkStandIn(timer: Timer): LinkStandIn {
   const apps: Partial<Record<Device, App>> = {};

@@ -11,7 +11,7 @@ import { createWorkoutStore } from '@/storage/workoutStore';
 /** Five weeks that end in a two-day streak, with today still open. */
 const SAMPLE_DAYS_AGO = [1, 2, 4, 6, 7, 9, 12, 13, 15, 18, 20, 21, 25, 27, 30, 34];
 
-export function finishedWorkout(course: CourseEntry, endedAt: number, device: Device): Held {
+function finishedWorkout(course: CourseEntry, endedAt: number, device: Device): Held {
   const lengthMs = course.durationSec * 1000;
   const day = dayAt(endedAt, -new Date(endedAt).getTimezoneOffset());
   const played = { ...play(newRun(course.steps, device, endedAt, day), lengthMs), turn: endedAt - lengthMs };
@@ -36,7 +36,7 @@ export function finishedWorkout(course: CourseEntry, endedAt: number, device: De
 }
 
 /** A finished workout for each end time, going round the courses and both devices. */
-export function workoutsEndingAt(endTimes: readonly number[]): Held[] {
+function workoutsEndingAt(endTimes: readonly number[]): Held[] {
   return endTimes.flatMap((endedAt, index) => {
     const course = COURSES[(index * 7) % COURSES.length];
     return course ? [finishedWorkout(course, endedAt, index % 3 === 0 ? 'watch' : 'phone')] : [];

@@ -39,13 +39,13 @@ export function createSensorsStandIn({ workout, timeouts }: Pick<Clock, 'workout
 
   return {
     requestAccess: async () => true,
-    start() {
-      totalKcal = 0;
-      resume();
-    },
+    start: () => resume(),
     pause,
     resume,
-    stop: pause,
+    stop() {
+      pause();
+      totalKcal = 0;
+    },
     onHeartRate: heartRates.on,
     onEnergy: energies.on,
   };

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 
 import { damaged, withOddValue } from '../../dev/simulation/damage';
 import { launchWorld } from '../../dev/simulation/world';
+
 import { decodeMessage } from './messages';
 
 /** A phone that leads a paused workout, and a later message from the watch that it has not had. */

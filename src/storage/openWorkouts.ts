@@ -10,8 +10,8 @@ import type { Shelf } from './shelf';
 const StepsRecord = v.object({ id: Id, steps: Steps });
 const PositionRecord = v.object({ position: SteplessCopySchema, sync: SyncSchema });
 const UnfiledRecord: v.GenericSchema<unknown, Held> = v.object({ copy: ClosedCopySchema, sync: SyncSchema });
-const OpenRecord = v.union([PositionRecord, UnfiledRecord]);
-type OpenRecord = v.InferOutput<typeof OpenRecord>;
+const OpenRecordSchema = v.union([PositionRecord, UnfiledRecord]);
+type OpenRecord = v.InferOutput<typeof OpenRecordSchema>;
 
 /** Holds what is open, and any finished workout whose month could not be written yet. */
 export type OpenWorkouts = {
@@ -36,7 +36,7 @@ function fitted(run: OpenRun): OpenRun {
 }
 
 export function createOpenWorkouts(shelf: Shelf): OpenWorkouts {
-  const openFile = shelf.open('open', OpenRecord);
+  const openFile = shelf.open('open', OpenRecordSchema);
   const stepsFile = shelf.open('steps', StepsRecord);
 
   async function read(): Promise<Held[]> {

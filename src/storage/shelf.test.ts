@@ -2,6 +2,7 @@ import * as v from 'valibot';
 import { beforeEach, expect, test, vi } from 'vitest';
 
 import { createWorld } from '../../dev/simulation/world';
+
 import { createShelf } from './shelf';
 
 const KEY = 'onemat/things';

@@ -6,6 +6,7 @@ import { DAY_MS } from '@/domain/day';
 
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
 import { createWorld } from '../../dev/simulation/world';
+
 import { loadProducts, purchase, restorePurchases } from './access';
 import { selectFullAccess } from './selectors';
 import { startCourse, tap } from './workoutCommands';

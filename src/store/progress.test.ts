@@ -6,6 +6,7 @@ import { DAY_MS } from '@/domain/day';
 
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
 import { createWorld } from '../../dev/simulation/world';
+
 import { purchase } from './access';
 import { selectDaysThisWeek, selectStreak, selectSuggestion } from './selectors';
 import { startCourse, tap } from './workoutCommands';

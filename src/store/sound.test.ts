@@ -11,6 +11,7 @@ import { createDeviceClock } from '@/services/clock/deviceClock';
 import { createExpoAudioDouble } from '../../dev/doubles/expoAudio';
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
 import { createWorld } from '../../dev/simulation/world';
+
 import { playerChanged, settingsChanged } from './slices';
 import { closePlayer, startCourse, tap } from './workoutCommands';
 

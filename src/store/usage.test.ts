@@ -4,6 +4,7 @@ import { FREE_COURSE } from '@/data/courses';
 
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
 import { createWorld } from '../../dev/simulation/world';
+
 import { acceptNotice } from './settings';
 import { settingsChanged } from './slices';
 import { count } from './usage';

@@ -7,10 +7,11 @@ import FRAMES from '@/assets/pictures/watchFrames.json';
 import type { SkiaApi } from '@/figure/skiaApi';
 import { DARK } from '@/theme/palette';
 
-import { buildBundle, ROOT } from './bundle';
-import { generatedSwift } from './generatedSwift';
 import permissionTexts from '../../plugins/permissionTexts.json';
 import { loadNodeSkia } from '../pictures/nodeSkia';
+
+import { buildBundle, ROOT } from './bundle';
+import { generatedSwift } from './generatedSwift';
 
 const TARGET = join(ROOT, 'targets/watch');
 const JPEG_QUALITY = 85;

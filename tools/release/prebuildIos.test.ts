@@ -8,10 +8,11 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import FRAMES from '@/assets/pictures/watchFrames.json';
 
-import { copyRepository, IPHONE, prebuild, ROOT } from './nativeProjects';
 import { version } from '../../package.json';
 import permissionTexts from '../../plugins/permissionTexts.json';
 import { buildBundle } from '../appleWatch/bundle';
+
+import { copyRepository, IPHONE, prebuild, ROOT } from './nativeProjects';
 
 const USAGE_KEYS = ['NSHealthShareUsageDescription', 'NSHealthUpdateUsageDescription'];
 

@@ -2,9 +2,10 @@ import { SkiaSGRoot } from '@shopify/react-native-skia/lib/commonjs/sksg/Reconci
 import { act, Profiler } from 'react';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
+import { loadNodeSkia } from '../../../tools/pictures/nodeSkia';
+
 import { CountdownRing } from './CountdownRing';
 import { Figure } from './Figure';
-import { loadNodeSkia } from '../../../tools/pictures/nodeSkia';
 
 // The native canvas runs under Skia's own reconciler and paints real pixels. Only the host views are doubles.
 const SIZE = 120;

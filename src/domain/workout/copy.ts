@@ -53,7 +53,7 @@ export type Result = {
 
 type Identity = { id: string; startedAt: number };
 
-export type KeptCopy<R extends Run = Run> = Identity & { courseId: CourseId; run: R; result: Result | null };
+type KeptCopy<R extends Run = Run> = Identity & { courseId: CourseId; run: R; result: Result | null };
 export type OpenCopy = KeptCopy<OpenRun>;
 export type DeletedCopy = Identity & { deleted: true };
 

@@ -1,4 +1,5 @@
 import type { Vibration } from '../device';
+
 import { type Copy, isOpen, type Sync } from './copy';
 import { type CopyMessage, type Effect, findHeld, type State } from './state';
 

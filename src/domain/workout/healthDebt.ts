@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+
 import { type Copy, type HealthMark, isDeleted, resultOf } from './copy';
 import { type Decision, keepAndAnnounce } from './decision';
 import { healthVersion } from './result';

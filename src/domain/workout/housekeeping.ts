@@ -1,4 +1,5 @@
 import { DAY_MS } from '../day';
+
 import { hasBegun, isOpen, isRunBy, resultOf } from './copy';
 import { type Decision, send, without } from './decision';
 import { end } from './ending';

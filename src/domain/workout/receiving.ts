@@ -1,4 +1,5 @@
 import type { Device } from '../device';
+
 import { type Copy, hasBegun, type Held, isDeleted, isOpen, isRunBy, type OpenCopy } from './copy';
 import { announce, type Decision, keep, send } from './decision';
 import { end } from './ending';

@@ -1,5 +1,6 @@
 import type { Device } from '../device';
 import { countMoves, moveNumberAt, stepAt } from '../steps';
+
 import type { OpenRun, Result } from './copy';
 
 const MET = 3.5;

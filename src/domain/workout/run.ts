@@ -2,6 +2,7 @@ import type { Step } from '../course';
 import type { Day } from '../day';
 import type { Device } from '../device';
 import { nextWorkIndex, stepAt } from '../steps';
+
 import type { EndedRun, OpenRun } from './copy';
 
 export function newRun(steps: readonly Step[], leader: Device, wallMs: number, day: Day): OpenRun {

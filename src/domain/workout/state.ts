@@ -3,6 +3,7 @@ import type { CourseId } from '../courseId';
 import type { Day } from '../day';
 import type { Device, Reach, Vibration } from '../device';
 import type { HealthAccess } from '../health';
+
 import { type Copy, hasBegun, type Held, isRunBy, type OpenCopy, type Result } from './copy';
 
 export const TAP_KINDS = ['continue', 'pause', 'skip', 'savePartial', 'discard'] as const;

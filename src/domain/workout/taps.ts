@@ -1,5 +1,6 @@
 import type { Course } from '../course';
 import type { Device } from '../device';
+
 import { ask } from './asking';
 import { halt } from './clock';
 import { deletedMark, hasBegun, type OpenCopy } from './copy';

@@ -1,4 +1,5 @@
 import { phaseAt } from '../steps';
+
 import { isRunBy, type OpenCopy, resultOf } from './copy';
 import { type Decision, vibrate } from './decision';
 import { displayedRun, isHeardRunning } from './mirror';

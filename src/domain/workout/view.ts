@@ -1,7 +1,7 @@
 import type { CourseId } from '../courseId';
-import type { Device } from '../device';
 import type { HealthAccess } from '../health';
 import type { Place } from '../steps';
+
 import { isDeleted, type Result } from './copy';
 import { displayedRun, isLinkLost } from './mirror';
 import { kcalOf } from './result';
@@ -26,7 +26,7 @@ export type WorkoutView = Place & {
 export type WatchStart = 'waiting' | 'unanswered';
 
 /** Why a workout is not in Health. */
-export type HealthError = Exclude<HealthAccess, 'granted'> | 'failed' | 'empty';
+type HealthError = Exclude<HealthAccess, 'granted'> | 'failed' | 'empty';
 
 /** A finished workout, as History and Summary list it. */
 export type Session = Result & {

@@ -14,6 +14,7 @@ import {
   unit,
   type Vec,
 } from '../vector';
+
 import { type Leg, pointOnLeg } from './leg';
 import { aimedReach, clearOfFloor, type Limb, solveLimb } from './limb';
 import { ELBOW_HEIGHT, FOREARM, type Outward, SHOULDER_OUT, UPPER_ARM, WRIST_HEIGHT } from './proportions';

@@ -1,6 +1,7 @@
 import { type Axes, leaned, offset, turned, WORLD } from '../axes';
 import type { LegValues } from '../motion/poseValues';
 import { ramp, type Vec } from '../vector';
+
 import { ANKLE_HEIGHT, BALL, HEEL, type Outward } from './proportions';
 
 type FloorFoot = { ankle: Vec; axes: Axes; toeBend: number };

@@ -1,5 +1,6 @@
 import { offset } from '../axes';
 import type { Vec } from '../vector';
+
 import type { Arm } from './arm';
 import type { Leg } from './leg';
 import { ANKLE_HEIGHT, BALL, HEEL } from './proportions';

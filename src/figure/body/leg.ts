@@ -1,6 +1,7 @@
 import { type Axes, leaned, WORLD } from '../axes';
 import type { LegValues } from '../motion/poseValues';
 import { along, carried, cross, minus, mix, scaled, squaredTo, swung, unit, type Vec } from '../vector';
+
 import { floorFoot } from './foot';
 import { aimedReach, clearOfFloor, type Limb, solveLimb } from './limb';
 import { HIP_OUT, type Outward, SHIN, THIGH } from './proportions';

@@ -1,8 +1,9 @@
+import type { PoseValues } from '../motion/poseValues';
+
 import { type Arm, solveArm } from './arm';
 import { type Leg, solveLeg } from './leg';
 import { LEFT, RIGHT } from './proportions';
 import { solveTrunk, type Trunk } from './trunk';
-import type { PoseValues } from '../motion/poseValues';
 
 export type Skeleton = { trunk: Trunk; leftLeg: Leg; rightLeg: Leg; leftArm: Arm; rightArm: Arm };
 

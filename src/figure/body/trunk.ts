@@ -1,6 +1,7 @@
 import { type Axes, leaned, offset, tilted, turned, WORLD } from '../axes';
 import type { LegValues, PoseValues, TrunkValues } from '../motion/poseValues';
 import { along, clamp, DEGREE, minus, scaled, type Vec, ZERO } from '../vector';
+
 import { floorFoot } from './foot';
 import { HIP_OUT, LEFT, type Outward, RIGHT, SHIN, SHOULDER_OUT, SPINE_SEGMENT, THIGH } from './proportions';
 

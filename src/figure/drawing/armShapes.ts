@@ -1,5 +1,6 @@
 import type { Arm } from '../body/arm';
 import { along, dot, minus } from '../vector';
+
 import { type Disc, discsOn } from './camera';
 import { hull, type Outline, tube } from './outline';
 import { shaded, type Shape } from './shape';

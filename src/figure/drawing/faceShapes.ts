@@ -1,6 +1,7 @@
 import type { Placed } from '../body/trunk';
 import type { Mood } from '../motion/animation';
 import { clamp, DEGREE, dot, ramp } from '../vector';
+
 import { type Disc, discsOn } from './camera';
 import { circle, loop, type Outline } from './outline';
 import { flat, line, type Shape } from './shape';

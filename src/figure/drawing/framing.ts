@@ -1,5 +1,6 @@
-import type { Camera, Disc } from './camera';
 import type { Landmark } from '../body/landmarks';
+
+import type { Camera, Disc } from './camera';
 
 export type Box = { left: number; top: number; right: number; bottom: number };
 

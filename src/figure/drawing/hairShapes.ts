@@ -1,6 +1,7 @@
 import { offset } from '../axes';
 import type { Placed } from '../body/trunk';
 import { along, DEGREE, dot, mix, ramp, type Vec, ZERO } from '../vector';
+
 import { type Camera, type Disc, discsOn } from './camera';
 import { circle, loop, type Outline } from './outline';
 import { flat, line, shaded, type Shape } from './shape';

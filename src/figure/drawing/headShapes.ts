@@ -1,5 +1,6 @@
 import type { Placed } from '../body/trunk';
 import { along, carried, clamp, DEGREE, dot, ramp, swung, unit, type Vec } from '../vector';
+
 import { discsOn } from './camera';
 import { type Expression, faceShapes } from './faceShapes';
 import { backHairShapes, frontHairShapes, lockShape } from './hairShapes';

@@ -2,6 +2,7 @@ import { offset } from '../axes';
 import type { Leg } from '../body/leg';
 import { ANKLE_HEIGHT, BALL } from '../body/proportions';
 import { along, dot } from '../vector';
+
 import { type Disc, discsOn } from './camera';
 import { hull, type Outline, tube } from './outline';
 import { shaded, type Shape } from './shape';

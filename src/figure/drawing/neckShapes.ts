@@ -1,5 +1,6 @@
 import type { Trunk } from '../body/trunk';
 import { dot, mix } from '../vector';
+
 import { type Disc, discsOn } from './camera';
 import { loop, tube } from './outline';
 import { flat, type Shape } from './shape';

@@ -1,4 +1,5 @@
 import { clamp } from '../vector';
+
 import type { Disc } from './camera';
 
 /** A point that an outline passes through, with its outward normal. */

@@ -1,6 +1,7 @@
 import type { PaintStyle, SkCanvas, SkPaint, SkSize, StrokeCap } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../skiaApi';
+
 import type { Framing } from './framing';
 import { paintGround } from './paintGround';
 import type { Palette } from './palette';

@@ -2,6 +2,7 @@ import type { SkCanvas, TileMode } from '@shopify/react-native-skia';
 
 import type { SkiaApi } from '../skiaApi';
 import { clamp } from '../vector';
+
 import { type Box, MAT_THICKNESS, slantOf } from './framing';
 import type { Shadow } from './scene';
 

@@ -1,6 +1,7 @@
 import type { Skeleton } from '../body/skeleton';
 import type { Layer } from '../motion/animation';
 import { along, type Vec } from '../vector';
+
 import { armShapes, sleeveOutline } from './armShapes';
 import type { Disc } from './camera';
 import type { Expression } from './faceShapes';

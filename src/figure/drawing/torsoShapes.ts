@@ -2,6 +2,7 @@ import type { Arm } from '../body/arm';
 import type { Skeleton } from '../body/skeleton';
 import type { Placed } from '../body/trunk';
 import { along, dot, mix } from '../vector';
+
 import { type Disc, discsOn } from './camera';
 import { neckShapes } from './neckShapes';
 import { hull, loop, type Outline, tube } from './outline';

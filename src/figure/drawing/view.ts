@@ -1,5 +1,6 @@
 import type { Limb } from '../body/limb';
 import { along, dot, minus } from '../vector';
+
 import type { Camera, Disc } from './camera';
 
 export type View = {

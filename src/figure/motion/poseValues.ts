@@ -1,4 +1,5 @@
 import { ZERO } from '../vector';
+
 import type { ArmPlaces, ArmPose, LegPlaces, LegPose, TrunkLeans, TrunkPlaces, TrunkPose } from './animation';
 
 /** How much each of a set of alternatives counts. They add up to 1. */

@@ -1,4 +1,5 @@
 import type { Vec } from '../vector';
+
 import type { Animation, Key, Pose } from './animation';
 import { type Part, PARTS } from './poseValues';
 

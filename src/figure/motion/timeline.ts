@@ -1,4 +1,5 @@
 import { distance, type Vec } from '../vector';
+
 import type { Animation } from './animation';
 import { type Curve, monotoneCurve, repeated } from './curve';
 import { type Part, PARTS, type PoseValues } from './poseValues';

@@ -1,6 +1,7 @@
-import { ARM_AT_SIDE, STANDING, STRAIGHT_ARM } from './postures';
 import { WRIST_HEIGHT } from '../body/proportions';
 import type { Animations, ArmPose, Pose } from '../motion/animation';
+
+import { ARM_AT_SIDE, STANDING, STRAIGHT_ARM } from './postures';
 
 const ON_GUARD: Pose = {
   stand: [0, 2.5, 0],

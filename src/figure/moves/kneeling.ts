@@ -1,5 +1,6 @@
-import { ALL_FOURS, FACE_CLEAR, HAND_ON_HIP, KNEELING } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { ALL_FOURS, FACE_CLEAR, HAND_ON_HIP, KNEELING } from './postures';
 
 export const KNEELING_MOVES = {
   cat_cow: {

@@ -1,6 +1,7 @@
-import { ALL_FOURS, FACE_CLEAR, HIGH_PLANK, KNEELING, onToes } from './postures';
 import { ELBOW_HEIGHT, UPPER_ARM } from '../body/proportions';
 import type { Animations } from '../motion/animation';
+
+import { ALL_FOURS, FACE_CLEAR, HIGH_PLANK, KNEELING, onToes } from './postures';
 
 export const PLANKS = {
   push_up: {

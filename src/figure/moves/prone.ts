@@ -1,6 +1,7 @@
-import { FACE_CLEAR, PRONE } from './postures';
 import { ELBOW_HEIGHT, UPPER_ARM } from '../body/proportions';
 import type { Animations } from '../motion/animation';
+
+import { FACE_CLEAR, PRONE } from './postures';
 
 export const PRONE_MOVES = {
   sphinx: {

@@ -1,5 +1,6 @@
-import { HAND_ON_HIP, SEATED, STANDING } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { HAND_ON_HIP, SEATED, STANDING } from './postures';
 
 export const SCENES = {
   greeting: {

@@ -1,5 +1,6 @@
-import { SEATED } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { SEATED } from './postures';
 
 export const SEATED_MOVES = {
   russian_twist: {

@@ -1,6 +1,7 @@
-import { HAND_ON_HIP, SIDE_LYING } from './postures';
 import { ELBOW_HEIGHT, UPPER_ARM } from '../body/proportions';
 import type { Animations, Layer, Pose } from '../motion/animation';
+
+import { HAND_ON_HIP, SIDE_LYING } from './postures';
 
 const HEAD_ON_HAND: Pose = {
   ...SIDE_LYING,

@@ -1,5 +1,6 @@
-import { STANDING } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { STANDING } from './postures';
 
 export const STANDING_CORE_AND_UPPER = {
   standing_cross_crunch: {

@@ -1,5 +1,6 @@
-import { HAND_ON_HIP, STANDING } from './postures';
 import type { Animations, ArmPose } from '../motion/animation';
+
+import { HAND_ON_HIP, STANDING } from './postures';
 
 const PALMS_TOGETHER: Partial<ArmPose> = {
   onChest: [21, -9, 3.5],

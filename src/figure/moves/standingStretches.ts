@@ -1,5 +1,6 @@
-import { HAND_ON_HIP, STANDING } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { HAND_ON_HIP, STANDING } from './postures';
 
 export const STANDING_STRETCHES = {
   shoulder_rolls: {

@@ -1,5 +1,6 @@
-import { FACE_CLEAR, SUPINE } from './postures';
 import type { Animations, ArmPose, Pose } from '../motion/animation';
+
+import { FACE_CLEAR, SUPINE } from './postures';
 
 const KNEES_OVER_HIPS: Pose = { legs: { aim: [88, 0, 90], point: 30 } };
 const HAND_BEHIND_HEAD: Partial<ArmPose> = {

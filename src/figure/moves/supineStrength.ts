@@ -1,5 +1,6 @@
-import { SUPINE } from './postures';
 import type { Animations } from '../motion/animation';
+
+import { SUPINE } from './postures';
 
 export const SUPINE_STRENGTH = {
   glute_bridge: {

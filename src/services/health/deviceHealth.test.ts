@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { absentHealth } from './absentHealth';
 import { HealthConnectDouble } from '../../../dev/doubles/healthConnect';
 import { HealthKitDouble } from '../../../dev/doubles/healthKit';
 import { androidHealth, iosHealth } from '../../../dev/doubles/launch';
 import { ReactNativeDouble } from '../../../dev/doubles/reactNative';
+
+import { absentHealth } from './absentHealth';
 
 const end = Date.UTC(2027, 0, 7, 21, 8);
 const entry = {

@@ -2,6 +2,7 @@ import type { Timer } from '@/runtime/ports';
 import { createAlarm } from '@/runtime/timing';
 
 import type { WatchView } from '../watchView';
+
 import type { Host } from './host';
 import { KEEP_MS, type WorkoutSession } from './workoutSession';
 

@@ -1,6 +1,7 @@
 import type { Vibration } from '@/domain/device';
 
 import { startWatchCore } from '../watchCore';
+
 import { createClock } from './clock';
 import { followWithRuntime } from './extendedRuntime';
 import { createHealth } from './health';

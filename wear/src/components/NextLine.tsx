@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { WatchGlance } from '@/watch/watchView';
 
 import { sizeToFit } from '../fit';
+
 import { Words } from './Words';
 
 export function NextLine({ nextLabel, next }: WatchGlance): ReactElement {

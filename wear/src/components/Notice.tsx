@@ -5,6 +5,7 @@ import { DARK } from '@/theme/palette';
 import type { WatchView } from '@/watch/watchView';
 
 import { ActContext } from '../face';
+
 import { Words } from './Words';
 
 export function Notice({ text, dismiss }: NonNullable<WatchView['notice']>): ReactElement {

@@ -13,6 +13,7 @@ import type { WatchAction, WatchButton } from '@/watch/watchView';
 
 import { ActContext } from '../face';
 import { sizeToFit } from '../fit';
+
 import { Words } from './Words';
 
 const ICONS: Partial<Record<WatchAction, LucideIcon>> = {

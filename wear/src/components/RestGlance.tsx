@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { WatchFigure, WatchGlance } from '@/watch/watchView';
 
 import { sizeToFit } from '../fit';
+
 import { isWide, Sprite } from './Sprite';
 import { Words } from './Words';
 

@@ -5,6 +5,7 @@ import type { WatchFigure, WatchGlance } from '@/watch/watchView';
 
 import { useFace } from '../face';
 import { sizeToFit } from '../fit';
+
 import { NextLine } from './NextLine';
 import { isWide, Sprite } from './Sprite';
 import { Words } from './Words';

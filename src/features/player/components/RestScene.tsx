@@ -10,6 +10,7 @@ import type { WorkoutView } from '@/domain/workout/view';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
 import { usePlayerScale } from '../usePlayerScale';
+
 import { Countdown } from './Countdown';
 import { Floor } from './Floor';
 import { MoveName } from './MoveName';
