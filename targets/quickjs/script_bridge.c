@@ -3,7 +3,8 @@
 #include <stdio.h>
 #include <string.h>
 
-#include "quickjs.h"
+// A pod with modular headers finds another pod's headers only under that pod's name.
+#include <QuickJSNG/quickjs.h>
 
 // The default is the whole of the main thread's stack, so a runaway would crash before it could throw.
 #define STACK_BYTES (384 * 1024)
