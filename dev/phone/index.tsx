@@ -3,7 +3,7 @@ import { registerRootComponent } from 'expo';
 import { APP_VERSION } from '@/services/appVersion';
 import { createDeviceAudio } from '@/services/audio/deviceAudio';
 import { vibratePhone } from '@/services/haptics/phoneHaptics';
-import { onForeground } from '@/services/lifecycle/foreground';
+import { onFrontChange } from '@/services/lifecycle/foreground';
 import { PhoneApp } from '@/shell/PhoneApp';
 import { launchPhoneStore } from '@/store/phoneStore';
 
@@ -28,7 +28,7 @@ const launch = connectToPage('phone').then(({ services, page, onStoreChange, onI
     audio: createDeviceAudio(services.clock.pulse, onIncomingCall),
     vibrate: vibratePhone,
     lifecycle: {
-      onForeground,
+      onFrontChange,
       onCrash: (listener) => window.addEventListener('error', ({ error }) => void listener(error)),
     },
     appVersion: APP_VERSION,

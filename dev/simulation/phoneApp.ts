@@ -23,7 +23,7 @@ const SILENCE: AudioOutput = {
 export type PhoneApp = {
   appStore: BillingStandIn;
   usage: UsageStandIn;
-  comeToFront: Signal<void>['emit'];
+  setInFront: Signal<boolean>['emit'];
   crash: Signal<unknown>['emit'];
   launch: (overrides?: Partial<PhoneServices>) => Promise<PhoneStore>;
 };
@@ -32,7 +32,7 @@ export type PhoneApp = {
 export function installPhoneApp({ phone, time }: World): PhoneApp {
   const appStore = createBillingStandIn(phone.wallMs);
   const usage = createUsageStandIn(time);
-  const fronts = createSignal();
+  const fronts = createSignal<boolean>();
   const crashes = createSignal<unknown>();
 
   async function launch(overrides?: Partial<PhoneServices>): Promise<PhoneStore> {
@@ -41,7 +41,7 @@ export function installPhoneApp({ phone, time }: World): PhoneApp {
       billing: appStore.billing,
       usage: usage.sink,
       audio: SILENCE,
-      lifecycle: { onForeground: fronts.on, onCrash: crashes.on },
+      lifecycle: { onFrontChange: fronts.on, onCrash: crashes.on },
       locale: { tag: () => 'en-GB', uses24Hours: () => true, onChange: () => nothing },
       appVersion: '1.0.0',
       ...overrides,
@@ -50,5 +50,5 @@ export function installPhoneApp({ phone, time }: World): PhoneApp {
     return store;
   }
 
-  return { appStore, usage, comeToFront: fronts.emit, crash: crashes.emit, launch };
+  return { appStore, usage, setInFront: fronts.emit, crash: crashes.emit, launch };
 }

@@ -17,6 +17,7 @@ const event = fc.oneof(
   { weight: 3, arbitrary: fc.record({ type: pick('tap'), device, kind: pick('savePartial', 'discard') }) },
   { weight: 6, arbitrary: fc.record({ type: pick('move'), device, to: device }) },
   { weight: 2, arbitrary: fc.record({ type: pick('interrupt', 'retryStart', 'cancelStart'), device }) },
+  { weight: 1, arbitrary: fc.record({ type: pick('attend'), device: pick('phone'), canLead: fc.boolean() }) },
   { weight: 1, arbitrary: fc.record({ type: pick('delete'), device: pick('phone') }) },
   { weight: 1, arbitrary: fc.record({ type: pick('measure'), device: pick('watch'), bpm: upTo(300) }) },
   { weight: 5, arbitrary: fc.record({ type: pick('link'), inRange: fc.boolean() }) },

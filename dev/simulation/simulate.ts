@@ -66,6 +66,8 @@ async function play(schedule: Schedule): Promise<Referee> {
       case 'retryStart':
       case 'cancelStart':
         return gadget.act({ type: event.type });
+      case 'attend':
+        return gadget.runtime().act({ type: 'prefer', preferences: { canLead: event.canLead } });
       case 'delete':
         return gadget.act({ type: 'delete', id: gadget.screen().sessions[0]?.id ?? '' });
       case 'measure':

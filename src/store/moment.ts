@@ -1,7 +1,7 @@
 import { DAY_MS, dayAt } from '@/domain/day';
 import { languageOfLocale } from '@/domain/language';
 
-import { foregrounded, momentChanged } from './slices';
+import { foregrounded, momentChanged, playerChanged } from './slices';
 import type { Wiring } from './wiring';
 
 const MINUTE_MS = 60_000;
@@ -33,8 +33,9 @@ export function followMoment({ services: { clock, locale, lifecycle }, dispatch,
   readLocale();
   keepLooking();
   locale.onChange(readLocale);
-  lifecycle.onForeground(() => {
+  lifecycle.onFrontChange((inFront) => {
     look();
-    dispatch(foregrounded());
+    dispatch(playerChanged({ inFront }));
+    if (inFront) dispatch(foregrounded());
   });
 }

@@ -77,7 +77,7 @@ const moment = createSlice({
 
 const player = createSlice({
   name: 'player',
-  initialState: { isOpen: false, muted: false, unspoken: false },
+  initialState: { isOpen: false, inFront: true, muted: false, unspoken: false },
   reducers: {
     playerChanged: (state, { payload }: PayloadAction<Partial<typeof state>>) => ({ ...state, ...payload }),
   },

@@ -42,6 +42,15 @@ function shareSetup({ runtime, getState, listen }: Wiring): void {
   });
 }
 
+/** A Resume from the watch that finds the Player out of view is handed back, so that the watch leads. */
+function followAttention({ runtime, getState, listen }: Wiring): void {
+  const canLead = ({ player }: PhoneState): boolean => player.isOpen && player.inFront;
+  listen({
+    predicate: (action, state, before) => launched.match(action) || canLead(state) !== canLead(before),
+    effect: () => runtime.act({ type: 'prefer', preferences: { canLead: canLead(getState()) } }),
+  });
+}
+
 export function keepWorkouts(wiring: Wiring): Promise<void> {
   const { runtime, dispatch, listen } = wiring;
   runtime.onSnapshot((snapshot) => dispatch(workoutsChanged(snapshot)));
@@ -53,5 +62,6 @@ export function keepWorkouts(wiring: Wiring): Promise<void> {
   });
   listen({ actionCreator: launched, effect: () => shareSetup(wiring) });
   listen({ actionCreator: foregrounded, effect: () => void runtime.health.refreshAccess() });
+  followAttention(wiring);
   return runtime.start();
 }

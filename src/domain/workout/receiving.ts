@@ -1,12 +1,13 @@
 import type { Device } from '../device';
 
+import { ask } from './asking';
 import { type Copy, hasBegun, type Held, isDeleted, isOpen, isRunBy, type OpenCopy } from './copy';
 import { announce, type Decision, keep, send } from './decision';
 import { end } from './ending';
 import { payHealthDebt } from './healthDebt';
 import { compareRuns, mergeCopies, mergeHeld, sameCopy } from './merge';
 import { displayedRun } from './mirror';
-import { type CopyMessage, findHeld, type State, type Tap } from './state';
+import { type CopyMessage, findHeld, runningHere, type State, type Tap } from './state';
 import { applyTap, unansweredStart } from './taps';
 
 /** More than the mirror can count on unheard, so only real exercise outweighs a tap made elsewhere. */
@@ -51,7 +52,10 @@ export function receive(decision: Decision, { copy: incoming, tap, answer }: Cop
   const copy = pauseIfOrphaned(state.device, own, merged);
   hear(state, own, incoming);
   keep(decision, copy, sameCopy(copy, incoming) ? 'confirmed' : 'unconfirmed');
-  if (tap && isOpen(copy) && tapFits(tap, incoming, copy)) applyTap(decision, copy, tap.kind);
+  if (tap && isOpen(copy) && tapFits(tap, incoming, copy)) {
+    if (tap.kind === 'continue' && !state.canLead && !runningHere(state)) ask(decision, copy, 'continue');
+    else applyTap(decision, copy, tap.kind);
+  }
   payHealthDebt(decision, copy.id);
   const wasAnnounced = findHeld(state, copy.id)?.copy !== copy;
   if (!answer && !wasAnnounced) send(decision, copy.id, { answer: true });

@@ -37,6 +37,8 @@ export type State = Preferences & {
   /** Apart from the closed copies, so that a tick costs the same however long the history is. */
   open: Readonly<Record<string, Held<OpenCopy>>>;
   closed: Readonly<Record<string, Held>>;
+  /** False on a phone whose Player is not in view. Nobody would hear it, and it may be suspended at any moment. */
+  canLead: boolean;
   reach: Reach;
   resentAtMs: number;
   heard: Readonly<Record<string, Heard>>;
@@ -61,7 +63,7 @@ export type Command =
   | { type: 'delete'; id: string }
   | { type: 'heartRate'; bpm: number }
   | { type: 'energy'; kcal: number }
-  | { type: 'prefer'; preferences: Partial<Preferences> };
+  | { type: 'prefer'; preferences: Partial<Preferences & Pick<State, 'canLead'>> };
 
 export type Input =
   | Command
@@ -88,6 +90,7 @@ export function initialState(device: Device, now: Now): State {
     now,
     open: {},
     closed: {},
+    canLead: true,
     reach: 'outOfReach',
     resentAtMs: now.timeoutsMs,
     heard: {},

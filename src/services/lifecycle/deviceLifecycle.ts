@@ -1,14 +1,14 @@
 import type { Timer } from '@/runtime/ports';
 import { withTimeout } from '@/runtime/timing';
 
-import { onForeground } from './foreground';
+import { onFrontChange } from './foreground';
 import type { Lifecycle } from './lifecycle';
 
 const LAST_WORDS_MS = 500;
 
 export function createDeviceLifecycle(timer: Timer): Lifecycle {
   return {
-    onForeground,
+    onFrontChange,
     onCrash(listener) {
       const goDown = ErrorUtils.getGlobalHandler();
       ErrorUtils.setGlobalHandler((error, isFatal) => {

@@ -2,7 +2,11 @@ import { AppState } from 'react-native';
 
 import type { Unsubscribe } from '@/runtime/ports';
 
-export function onForeground(listener: () => void): Unsubscribe {
-  const subscription = AppState.addEventListener('change', (state) => state === 'active' && listener());
+export function isInFront(): boolean {
+  return AppState.currentState !== 'background';
+}
+
+export function onFrontChange(listener: (inFront: boolean) => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', () => listener(isInFront()));
   return () => subscription.remove();
 }
