@@ -1,5 +1,6 @@
 import { SkiaSGRoot } from '@shopify/react-native-skia/lib/commonjs/sksg/Reconciler';
 import { act, Profiler } from 'react';
+import { AppState } from 'react-native';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { loadNodeSkia } from '../../../tools/pictures/nodeSkia';
@@ -9,7 +10,7 @@ import { Figure } from './Figure';
 
 // The native canvas runs under Skia's own reconciler and paints real pixels. Only the host views are doubles.
 const SIZE = 120;
-vi.mock('@/assets/pictures/stills', () => ({ STILLS: {} }));
+vi.mock('@/assets/pictures/stills', () => ({ STILLS: new Proxy({}, { get: () => ({}) }) }));
 vi.mock('expo-image', () => ({ Image: () => null }));
 vi.mock('react-native', async () => {
   const { useEffect, useState } = await import('react');
@@ -18,7 +19,8 @@ vi.mock('react-native', async () => {
     useEffect(() => layOut?.({ nativeEvent: { layout: { width: SIZE, height: SIZE } } }), [layOut]);
     return children;
   }
-  return { View, StyleSheet: { create: (styles) => styles } };
+  const AppState = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
+  return { AppState, View, StyleSheet: { create: (styles) => styles } };
 });
 vi.mock('react-native-reanimated', async () => {
   const { useState } = await import('react');
@@ -61,6 +63,7 @@ beforeEach(() => {
   vi.stubGlobal('IS_REACT_ACT_ENVIRONMENT', true);
   vi.stubGlobal('requestAnimationFrame', (frame) => setTimeout(frame, 16));
   vi.stubGlobal('cancelAnimationFrame', clearTimeout);
+  AppState.currentState = 'active';
   root = new SkiaSGRoot(skia);
 });
 afterEach(() => vi.useRealTimers());
@@ -129,4 +132,13 @@ describe('on the native canvas', () => {
       expect(colorAt(SIZE / 2, 5)[3]).toBe(dashed ? 0 : 255);
     },
   );
+
+  it('asks for no frames while the app is in the background', async () => {
+    const requestFrame = vi.fn();
+    vi.stubGlobal('requestAnimationFrame', requestFrame);
+    AppState.currentState = 'background';
+    await show(<Figure {...hinge} playing />);
+    await wait(100);
+    expect(requestFrame).not.toHaveBeenCalled();
+  });
 });

@@ -1,7 +1,9 @@
 import { Canvas, createPicture, Picture, Skia } from '@shopify/react-native-skia';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+
+import { isInFront, onFrontChange } from '@/services/lifecycle/foreground';
 
 import type { CanvasProps } from './canvasProps';
 import { paintFrames } from './paintFrames';
@@ -11,9 +13,11 @@ export function SkiaCanvas({ draw, animated }: CanvasProps): ReactElement {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [blank] = useState(() => createPicture(() => undefined));
   const picture = useSharedValue(blank);
+  // The music keeps the app alive behind the lock screen, where iOS fires animation frames with no pause.
+  const inFront = useSyncExternalStore(onFrontChange, isInFront);
 
   useEffect(() => {
-    if (size.width === 0 || size.height === 0) return;
+    if (!inFront || size.width === 0 || size.height === 0) return;
     return paintFrames(() => {
       const recorder = Skia.PictureRecorder();
       draw(Skia, recorder.beginRecording({ x: 0, y: 0, width: size.width, height: size.height }), size);
@@ -26,7 +30,7 @@ export function SkiaCanvas({ draw, animated }: CanvasProps): ReactElement {
         return next as T;
       });
     }, animated);
-  }, [draw, animated, size, picture]);
+  }, [draw, animated, inFront, size, picture]);
 
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
