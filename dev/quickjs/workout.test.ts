@@ -76,6 +76,7 @@ it('starts alone, in its own language, and gives each workout its own id', async
     await apple.tap('start');
     await seconds(length);
     for (const action of ['pause', 'end', 'savePartial', 'done']) await apple.tap(action);
+    await seconds(1);
   }
   link.setInRange(true);
   await seconds(1);

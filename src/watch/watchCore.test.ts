@@ -4,7 +4,7 @@ import { beforeEach, expect, test, vi } from 'vitest';
 import { courseById, FREE_COURSE } from '@/data/courses';
 import { DAY_MS } from '@/domain/day';
 import { purchase } from '@/store/access';
-import { settingsChanged } from '@/store/slices';
+import { playerChanged, settingsChanged } from '@/store/slices';
 import { chooseCourse, startCourse } from '@/store/workoutCommands';
 
 import { installPhoneApp } from '../../dev/simulation/phoneApp';
@@ -112,7 +112,7 @@ test('the last course travels with language, vibration and the end of access, an
   await launchWatch();
   await press('start', 70);
   await press('savePartial');
-  await press('done');
+  await press('done', 1);
   expect([core.view().language, world.watch.vibrations]).toEqual(['ja', []]);
 
   world.watch.faults.wallOffsetMs = 31 * DAY_MS;
@@ -121,4 +121,44 @@ test('the last course travels with language, vibration and the end of access, an
   world.link.setInRange(true);
   await seconds(0);
   expect(phone.getState().workouts.sessions).toMatchObject([{ courseId: 'desk_break', activeSec: 70 }]);
+});
+
+test('a double tap neither skips a move nor starts a workout', async () => {
+  await press('start', 12);
+  await press('pause', 1);
+  await press('resume', 0.2);
+  await press('skip', 1);
+  expect(screen().glance.name).toBe('March in place');
+  await press('discard', 0.2);
+  await press('start', 1);
+  expect(screen().kind).toBe('idle');
+});
+
+test.each([
+  { isOpen: true, inFront: true, role: 'leading' },
+  { isOpen: false, inFront: true, role: 'mirroring' },
+  { isOpen: true, inFront: false, role: 'mirroring' },
+])(
+  'after Resume here, a phone with isOpen $isOpen and inFront $inFront is $role',
+  async ({ isOpen, inFront, role }) => {
+    const app = installPhoneApp(world);
+    const phone = await app.launch();
+    await phone.dispatch(startCourse(FREE_COURSE, 'phone'));
+    phone.dispatch(playerChanged({ isOpen }));
+    app.setInFront(inFront);
+    await seconds(5);
+    await press('pause');
+    await press('resume', 5);
+    expect(phone.getState().workouts.workout).toMatchObject({ role, running: true, activeSec: 10 });
+  },
+);
+
+test('the notice that the phone gave no answer can be put away', async () => {
+  await world.phone.launch();
+  await world.phone.start();
+  world.link.delays = () => [];
+  await press('pause', 2);
+  expect(core.view().notice.text).toBe('No answer from your phone');
+  await press('dismiss');
+  expect(core.view().notice).toBeNull();
 });

@@ -9,6 +9,7 @@ import { createAlarm } from '@/runtime/timing';
 import type { WatchServices } from '@/services/watchServices';
 
 import { buttonFor } from './buttons';
+import { guardDoubleTaps } from './doubleTap';
 import { createExercise } from './exercise';
 import { idleScreen, keptScreen, summaryScreen } from './idleScreens';
 import { keepSetup } from './setup';
@@ -35,11 +36,13 @@ export function startWatchCore(services: WatchServices): WatchCore {
   const setup = keepSetup(runtime, refresh);
   const exercise = createExercise(sensors, runtime, refresh);
   const setIdleRefresh = createAlarm(clock.timeouts, refresh);
+  const doubleTaps = guardDoubleTaps(clock.timeouts, refresh);
   const views = createSignal<WatchView>();
   let view: WatchView | null = null;
   let isStarted = false;
   let detour: Detour | null = null;
   let wasRunning = false;
+  let lastAction: WatchAction | null = null;
 
   const language = (): Language => setup.current()?.language ?? languageOfLocale(locale.tag());
   const lastCourse = (): CourseEntry => courseById(setup.current()?.courseId ?? FREE_COURSE.id);
@@ -72,12 +75,14 @@ export function startWatchCore(services: WatchServices): WatchCore {
     const isMeasured = workout?.role === 'leading' && detour?.kind !== 'kept';
     exercise.follow(isMeasured ? workout : null, workout ? text.courses[workout.courseId].title : '');
 
-    const notice = troubles[0] ?? (workout?.tapUnanswered && isRunning ? 'noAnswer' : null);
+    const lacksAnswer = workout?.tapUnanswered && isRunning && lastAction !== 'dismiss';
+    const notice = troubles[0] ?? (lacksAnswer ? 'noAnswer' : null);
     const next: WatchView = {
       language: language(),
       screen: screenOf(text),
       notice: notice && { text: text.words.notices[notice], dismiss: buttonFor(text, 'dismiss') },
       keepScreenOn: isRunning && (!isMeasured || exercise.isRefused()),
+      deafTo: doubleTaps.deafTo(),
     };
     setIdleRefresh(workout ? null : clock.timeouts.now() + IDLE_REFRESH_MS);
     if (JSON.stringify(next) === JSON.stringify(view)) return;
@@ -104,6 +109,7 @@ export function startWatchCore(services: WatchServices): WatchCore {
 
   function perform(action: WatchAction): void {
     const { workout, troubles } = runtime.snapshot();
+    lastAction = action;
     switch (action) {
       case 'start':
         return void startLastCourse();
@@ -145,7 +151,7 @@ export function startWatchCore(services: WatchServices): WatchCore {
     view: () => view,
     onView: views.on,
     act(action) {
-      perform(action);
+      if (doubleTaps.admits(action)) perform(action);
       refresh();
     },
   };

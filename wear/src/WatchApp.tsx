@@ -8,7 +8,7 @@ import type { WatchCore } from '@/watch/watchCore';
 import type { WatchScreen } from '@/watch/watchView';
 
 import { Notice } from './components/Notice';
-import { ActContext, FaceContext, FACES } from './face';
+import { ActContext, DeafToContext, FaceContext, FACES } from './face';
 import { EndScreen } from './screens/EndScreen';
 import { IdleScreen } from './screens/IdleScreen';
 import { PausedScreen } from './screens/PausedScreen';
@@ -48,7 +48,9 @@ export function WatchApp({ core }: { core: WatchCore }): ReactElement {
           <FaceContext value={face}>
             <ActContext value={core.act}>
               <LanguageContext value={view.language}>
-                <Screen screen={view.screen} />
+                <DeafToContext value={view.deafTo}>
+                  <Screen screen={view.screen} />
+                </DeafToContext>
                 {view.notice && <Notice {...view.notice} />}
               </LanguageContext>
             </ActContext>

@@ -11,7 +11,7 @@ import { PRESSED, RADIUS, SIZE } from '@/theme/metrics';
 import { type ColorName, DARK } from '@/theme/palette';
 import type { WatchAction, WatchButton } from '@/watch/watchView';
 
-import { ActContext } from '../face';
+import { ActContext, DeafToContext } from '../face';
 import { sizeToFit } from '../fit';
 
 import { Words } from './Words';
@@ -48,6 +48,7 @@ export function Pill({
   height = SIZE.target,
 }: Props): ReactElement {
   const act = useContext(ActContext);
+  const deafTo = useContext(DeafToContext);
   const Icon = ICONS[action];
   const ink = INKS[ground];
   const hasLabel = width > 70;
@@ -57,6 +58,7 @@ export function Pill({
       role="button"
       aria-label={label}
       aria-busy={busy}
+      disabled={action === deafTo}
       onPress={() => act(action)}
       style={({ pressed }) => [
         styles.target,
