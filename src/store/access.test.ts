@@ -13,8 +13,11 @@ import { startCourse, tap } from './workoutCommands';
 
 const PAID = COURSES.find((course) => !course.isFree);
 
-let world, app, store;
+let world, app, store, outcomes;
+const report = (outcome) => outcomes.push(outcome);
+
 async function install() {
+  outcomes = [];
   world = createWorld();
   app = installPhoneApp(world);
   store = await app.launch();
@@ -39,9 +42,9 @@ test.each([
   ['hangs', 'slow', false],
 ])('buying from a store that %s ends as %s', async (mode, outcome, unlocks) => {
   app.appStore.setMode(mode);
-  const buying = store.dispatch(purchase('monthly'));
+  void store.dispatch(purchase('monthly', report));
   await world.seconds(10);
-  expect([await buying, isUnlocked()]).toEqual([outcome, unlocks]);
+  expect([...outcomes, isUnlocked()]).toEqual([outcome, unlocks]);
 });
 
 test('a pending purchase unlocks when the store reports it', async () => {
@@ -52,14 +55,18 @@ test('a pending purchase unlocks when the store reports it', async () => {
   expect(isUnlocked()).toBe(true);
 });
 
-test('a purchase that outlasts the time-out still unlocks', async () => {
+test.each([
+  ['succeeds', 'purchased', true],
+  ['pending', 'pending', false],
+])('a store that %s after the time-out is still heard', async (mode, outcome, unlocks) => {
+  app.appStore.setMode(mode);
   const { billing } = app.appStore;
   await launchWith({
     purchase: (id) => new Promise((done) => world.time.after(90_000, () => done(billing.purchase(id)))),
   });
-  void store.dispatch(purchase('lifetime'));
+  void store.dispatch(purchase('lifetime', report));
   await world.seconds(90);
-  expect(isUnlocked()).toBe(true);
+  expect([...outcomes, isUnlocked()]).toEqual(['slow', outcome, unlocks]);
 });
 
 test('prices that never come time out', async () => {
@@ -70,13 +77,14 @@ test('prices that never come time out', async () => {
 });
 
 test('restoring finds nothing, and then what was bought before a reinstall', async () => {
-  expect(await store.dispatch(restorePurchases())).toBe('nothingToRestore');
+  await store.dispatch(restorePurchases(report));
   await store.dispatch(purchase('monthly'));
   await world.seconds(0);
   world.phone.disk.clear();
   await launchWith({ currentEntitlement: async () => null });
   expect(isUnlocked()).toBe(false);
-  expect([await store.dispatch(restorePurchases()), isUnlocked()]).toEqual(['restored', true]);
+  await store.dispatch(restorePurchases(report));
+  expect([...outcomes, isUnlocked()]).toEqual(['nothingToRestore', 'restored', true]);
 });
 
 test('a fresh answer outranks the cache: a refund locks, and a grace period stays open', async () => {
@@ -85,7 +93,7 @@ test('a fresh answer outranks the cache: a refund locks, and a grace period stay
   await launchWith({ currentEntitlement: async () => answer });
   expect(isUnlocked()).toBe(false);
   answer = { productId: 'monthly', expiresAt: world.phone.wallMs() - DAY_MS };
-  app.comeToFront();
+  app.setInFront(true);
   await world.seconds(0);
   expect(isUnlocked()).toBe(true);
 });
@@ -123,7 +131,7 @@ test('offline, access lasts exactly until the cached end, in any time zone and h
           utcOffsetMinutes: () => offset,
         });
         if (relaunches) store = await app.launch();
-        else app.comeToFront();
+        else app.setInFront(true);
         expect(isUnlocked()).toBe(days < TERM_DAYS[productId]);
       }
     },

@@ -11,21 +11,22 @@ import type { Thunk, Wiring } from './wiring';
 
 const STORE_LIMIT_MS = 10_000;
 
-/** `slow` is not a failure: the store's own sheet may still be up, and a late answer is honoured. */
+/** `slow` is not the end: the store's own sheet may still be up, and its answer is reported when it comes. */
 export type StoreOutcome = PurchaseOutcome['status'] | 'restored' | 'nothingToRestore' | 'failed' | 'slow';
+type Report = (outcome: StoreOutcome) => void;
 
 function recordAnswer(ownership: Ownership | null): Thunk {
   return (dispatch, _, { services }) =>
     void dispatch(storeAnswered({ ownership, checkedAt: services.clock.wallMs() }));
 }
 
-function settle(outcome: Promise<StoreOutcome>): Thunk<Promise<StoreOutcome>> {
-  return (_, __, { services }) =>
-    withTimeout(
-      services.clock.timeouts,
-      STORE_LIMIT_MS,
-      outcome.catch((): StoreOutcome => 'failed'),
-    ).catch(() => 'slow');
+function settle(outcome: Promise<StoreOutcome>, report?: Report): Thunk<Promise<void>> {
+  return async (_, __, { services }) => {
+    const stopWaiting = services.clock.timeouts.after(STORE_LIMIT_MS, () => report?.('slow'));
+    const final = await outcome.catch((): StoreOutcome => 'failed');
+    stopWaiting();
+    report?.(final);
+  };
 }
 
 /** A store that fails or hangs leaves the cache as it is. */
@@ -46,7 +47,7 @@ export function loadProducts(): Thunk<Promise<Product[]>> {
     withTimeout(services.clock.timeouts, STORE_LIMIT_MS, services.billing.getProducts());
 }
 
-export function purchase(productId: ProductId): Thunk<Promise<StoreOutcome>> {
+export function purchase(productId: ProductId, report?: Report): Thunk<Promise<void>> {
   return (dispatch, _, { services }) => {
     const outcome = services.billing.purchase(productId).then((answer) => {
       if (answer.status !== 'purchased') return answer.status;
@@ -54,11 +55,11 @@ export function purchase(productId: ProductId): Thunk<Promise<StoreOutcome>> {
       dispatch(count('purchase_completed'));
       return answer.status;
     });
-    return dispatch(settle(outcome));
+    return dispatch(settle(outcome, report));
   };
 }
 
-export function restorePurchases(): Thunk<Promise<StoreOutcome>> {
+export function restorePurchases(report: Report): Thunk<Promise<void>> {
   return (dispatch, _, { services }) => {
     const outcome = services.billing.restore().then((ownership) => {
       dispatch(recordAnswer(ownership));
@@ -66,7 +67,7 @@ export function restorePurchases(): Thunk<Promise<StoreOutcome>> {
       dispatch(count('purchase_restored'));
       return 'restored';
     });
-    return dispatch(settle(outcome));
+    return dispatch(settle(outcome, report));
   };
 }
 

@@ -11,6 +11,7 @@ import { Inline } from '@/components/ui/Inline';
 import { leavePage, Page } from '@/components/ui/Page';
 import { Text } from '@/components/ui/Text';
 import { Stage } from '@/components/workout/Stage';
+import type { ProductId } from '@/domain/access';
 import { purchase, restorePurchases, type StoreOutcome } from '@/store/access';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
 import { selectPlan } from '@/store/selectors';
@@ -48,9 +49,14 @@ export function PaywallScreen(): ReactElement {
     if (isDone && isFocused) leavePage();
   }, [isDone, isFocused]);
 
-  function track(activity: 'buying' | 'restoring', outcome: Promise<StoreOutcome>): void {
-    setStatus(activity);
-    void outcome.then(setStatus);
+  function buy(productId: ProductId): void {
+    setStatus('buying');
+    void dispatch(purchase(productId, setStatus));
+  }
+
+  function restore(): void {
+    setStatus('restoring');
+    void dispatch(restorePurchases(setStatus));
   }
 
   const isQuiet = status === null || status === 'buying' || status === 'restoring' || status === 'cancelled';
@@ -76,7 +82,7 @@ export function PaywallScreen(): ReactElement {
           isSubscribed={planAtOpening !== null}
           isBuying={status === 'buying'}
           notice={notice}
-          onBuy={(productId) => track('buying', dispatch(purchase(productId)))}
+          onBuy={buy}
         />
       ) : (
         notice
@@ -87,7 +93,7 @@ export function PaywallScreen(): ReactElement {
           tone="plain"
           labelSize={14}
           busy={status === 'restoring'}
-          onPress={() => track('restoring', dispatch(restorePurchases()))}
+          onPress={restore}
         />
         <Button
           label={t('pages.terms.title')}

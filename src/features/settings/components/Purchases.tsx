@@ -9,7 +9,7 @@ import { showMessage } from 'react-native-flash-message';
 
 import { ListCard } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Row';
-import { openSubscriptions, restorePurchases } from '@/store/access';
+import { openSubscriptions, restorePurchases, type StoreOutcome } from '@/store/access';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
 import { selectPlan } from '@/store/selectors';
 import { usePalette } from '@/theme/usePalette';
@@ -21,12 +21,14 @@ export function Purchases(): ReactElement {
   const plan = usePhoneSelector(selectPlan);
   const [isRestoring, setIsRestoring] = useState(false);
 
-  async function restore(): Promise<void> {
-    if (isRestoring) return;
-    setIsRestoring(true);
-    const outcome = await dispatch(restorePurchases());
+  function tell(outcome: StoreOutcome): void {
     setIsRestoring(false);
     if (outcome !== 'cancelled') showMessage({ message: t(`paywall.outcomes.${outcome}`) });
+  }
+
+  function restore(): void {
+    if (!isRestoring) void dispatch(restorePurchases(tell));
+    setIsRestoring(true);
   }
 
   function manage(): void {
