@@ -186,3 +186,12 @@ test('the phone speaks while it mirrors the watch, but only with its Player open
   await seconds(60);
   expect([workout().running, spoken().at(-1), audible()]).toEqual([true, 'en/name.march_in_place', []]);
 });
+
+test('a workout started during a call runs, and gets its music once the call is over', async () => {
+  system.beginCall();
+  await begin();
+  await seconds(20);
+  system.endCall();
+  await seconds(5.2);
+  expect(audible()).toEqual(['calm', 'en/tip.march_in_place']);
+});

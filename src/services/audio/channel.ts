@@ -10,6 +10,8 @@ export type Channel = {
   player: AudioPlayer;
   load: (source: number) => void;
   play: (onStart?: () => void) => void;
+  /** Tries again to start, if the system refused before. */
+  retry: () => void;
   pause: () => void;
 };
 
@@ -22,12 +24,13 @@ export function createChannel({ onStatus, onUnaskedStop }: Events): Channel {
   let reportStart: (() => void) | undefined;
 
   function playIfLoaded(): void {
-    if (!player.isLoaded) return;
+    if (state !== 'loading' || !player.isLoaded) return;
     state = 'starting';
     try {
       player.play();
     } catch {
       // iOS refuses during a call. The workout goes on, with its lines as banners.
+      state = 'loading';
     }
   }
 
@@ -64,6 +67,7 @@ export function createChannel({ onStatus, onUnaskedStop }: Events): Channel {
       reportStart = onStart;
       playIfLoaded();
     },
+    retry: playIfLoaded,
     pause,
   };
 }

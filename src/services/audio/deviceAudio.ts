@@ -87,7 +87,8 @@ export function createDeviceAudio(
     },
     prepareLine,
     speak(language, line, onStart) {
-      const { voice } = open();
+      const { music, voice } = open();
+      music.retry();
       prepareLine(language, line);
       preparedClip = null;
       voice.player.volume = 1;
