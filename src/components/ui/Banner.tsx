@@ -9,6 +9,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { Icon } from './Icon';
 import { Inline } from './Inline';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = PropsWithChildren<{
   icon: LucideIcon;
@@ -20,10 +21,11 @@ type Props = PropsWithChildren<{
 export function Banner({ icon, text, floating, children }: Props): ReactElement {
   const styles = useStyles();
   const marginTop = useSafeAreaInsets().top + SPACE.xs;
+  useAnnouncement(text);
   return (
     <Inline
       role="alert"
-      aria-live="polite"
+
       gap={SPACE.md}
       style={[styles.banner, floating && [styles.floating, { marginTop }]]}
     >

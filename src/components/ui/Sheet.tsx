@@ -1,22 +1,26 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
+import { useSpring } from './motion';
 import { Text } from './Text';
 
 type Props = PropsWithChildren<{ title: string; note?: string; onClose: () => void }>;
+
+const RISE = 120;
 
 /** A question from the bottom of the screen. It is open for as long as it is mounted. */
 export function Sheet({ title, note, onClose, children }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // The Modal's own animation is left off: iOS refuses to present one while another is still leaving.
+  const translateY = useSpring(0, RISE);
   return (
     <Modal
       transparent
-      animationType="fade"
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
@@ -28,7 +32,7 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <View style={styles.sheet}>
+        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
             <View style={styles.words}>
               <Text variant="title" size={24} role="heading">
@@ -38,7 +42,7 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
             </View>
             {children}
           </ScrollView>
-        </View>
+        </Animated.View>
       </View>
     </Modal>
   );

@@ -1,13 +1,13 @@
 import { BlurView } from 'expo-blur';
 import type { LucideIcon } from 'lucide-react-native';
-import { type ReactElement, useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, SIZE, SPACE } from '@/theme/metrics';
 import { themedStyles, useScheme } from '@/theme/usePalette';
 
 import { Icon } from './Icon';
-import { springTo, useReducedMotion } from './motion';
+import { useSpring } from './motion';
 import { useTabBarBottom } from './TabScreen';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -22,15 +22,8 @@ const PADDING = 5;
 
 export function TabBar({ tabs, selected }: Props): ReactElement {
   const styles = useStyles();
-  const isMotionReduced = useReducedMotion();
   const tabWidth = (useWindowDimensions().width - 2 * (SPACE.xl + BORDER + PADDING)) / tabs.length;
-  const [place] = useState(() => new Animated.Value(selected));
-
-  useEffect(() => {
-    if (isMotionReduced) place.setValue(selected);
-    else springTo(place, selected);
-  }, [isMotionReduced, place, selected]);
-
+  const place = useSpring(selected);
   return (
     <View role="tablist" style={[styles.bar, { bottom: useTabBarBottom() }]}>
       <BlurView intensity={80} tint={useScheme()} style={styles.glass} />

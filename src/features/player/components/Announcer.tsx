@@ -1,7 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Platform, StyleSheet, Text } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import type { Step } from '@/domain/course';
 import type { Phase } from '@/domain/steps';
 
@@ -10,14 +11,10 @@ export function Announcer({ step, phase }: { step: Step; phase: Phase }): ReactE
   const { t } = useTranslation();
   const name = phase === 'work' ? t(`moves.${step.moveId}.name`) : t(`player.${phase}`);
   const announcement = t('player.announcement', { name, count: step.seconds });
-
-  useEffect(() => {
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
 
   return (
-    <Text role="status" aria-live="polite" style={styles.unseen}>
+    <Text role="status" style={styles.unseen}>
       {announcement}
     </Text>
   );

@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has VoiceOver or TalkBack say the text when it changes. A browser needs a live region instead. */
+export function useAnnouncement(text: string): void {
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+}
