@@ -64,6 +64,7 @@ export default {
     ],
     ['@kingstinct/react-native-healthkit', { ...permissionTexts.en.ios, background: false }],
     'react-native-health-connect',
+    ['./plugins/withHealthPolicy.ts', { url: 'onemat://privacy' }],
     // Health Connect needs Android 8.
     ['expo-build-properties', { android: { minSdkVersion: 26 } }],
     ['./plugins/withStorageSize.ts', { megabytes: 64 }],
