@@ -16,6 +16,8 @@ export default defineConfig({
   use: {
     baseURL,
     locale: 'en-GB',
+    // The coach then moves only in a workout, which leaves the CPU to the tests.
+    contextOptions: { reducedMotion: 'reduce' },
     viewport: { width: 1200, height: 900 },
     actionTimeout: 30_000,
     launchOptions: chromiumOptions(),

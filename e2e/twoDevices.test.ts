@@ -47,6 +47,8 @@ for (const leaderName of ['phone', 'watch'] as const) {
     await expect(mirror.id('countdown')).toHaveText('30');
     await mirror.press('Resume');
     await expect.poll(leader.secondsLeft).toBeLessThan(30);
+    await mirror.press('Pause');
+    await expect(mirror.button('Resume')).toBeVisible();
     await mirror.press('End');
     await mirror.press('Save partial');
     await expect(leader.button('Done')).toBeVisible();

@@ -52,10 +52,12 @@ export async function connectToPage(device: Device): Promise<Connection> {
   const workout = createPacedTimer(real.timeouts);
   const clock = { ...real, workout, wallMs: () => real.wallMs() + conditions.daysAhead * DAY_MS };
   workout.setSpeed(conditions.speed, 0);
+  document.documentElement.lang = conditions.localeTag;
   reaches.on((next) => (reach = next));
   changes.on((next) => {
     if (next.speed !== conditions.speed) workout.setSpeed(next.speed, real.wallMs() - next.speedSetAt);
     conditions = next;
+    document.documentElement.lang = next.localeTag;
   });
 
   if (launch.preparation === 'wipe') await AsyncStorage.clear();

@@ -10,14 +10,14 @@
   </head>
   <body>
     <main>
-      <div id="phone" class="device"></div>
+      <div id="phone"></div>
       <div class="beside">
         <header>
           <img src="/icons/icon.png" alt="" width="56" height="56" />
           <h1>Onemat</h1>
           <p>The two apps, each with its own storage, talking over a stand-in link.</p>
         </header>
-        <div class="strap"><div id="watch" class="device" data-face="round"></div></div>
+        <div class="strap"><div id="watch" data-face="round"></div></div>
       </div>
       <form autocomplete="off" aria-label="Conditions">
         <fieldset>

@@ -15,6 +15,7 @@
   --text: light-dark(#111827, #ffffff);
   --quiet: light-dark(#525d69, #abb2b6);
   --accent: light-dark(#167266, #3dd9bf);
+  --lift: 0 16px 40px rgb(0 0 0 / 22%);
   --bezel: light-dark(#24282a, #3a4044);
 }
 * {
@@ -37,12 +38,6 @@ main {
   min-height: 100vh;
   padding: 12px;
 }
-.device {
-  background: var(--card);
-  border: 8px solid var(--bezel);
-  box-shadow: 0 16px 40px rgb(0 0 0 / 22%);
-  overflow: hidden;
-}
 iframe {
   border: 0;
   display: block;
@@ -50,11 +45,26 @@ iframe {
   width: 100%;
 }
 #phone {
-  border-radius: 36px;
-  height: clamp(568px, 100vh - 40px, 844px);
+  background: var(--card);
+  height: clamp(568px, 100vh - 48px, 844px);
+  margin: 12px;
+  position: relative;
   width: 390px;
 }
+/* The bezel lies over the corners, since clipping a moving frame is slow without a GPU. */
+#phone::after {
+  border: 12px solid var(--bezel);
+  border-radius: 40px;
+  box-shadow: var(--lift);
+  content: '';
+  inset: -12px;
+  pointer-events: none;
+  position: absolute;
+}
 #watch {
+  border: 8px solid var(--bezel);
+  box-shadow: var(--lift);
+  overflow: hidden;
   background: #000000;
   border-radius: 50%;
   height: 240px;

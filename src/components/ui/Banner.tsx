@@ -30,7 +30,7 @@ export function Banner({ icon, text, floating, children }: Props): ReactElement 
       style={[styles.banner, floating && [styles.floating, { marginTop }]]}
     >
       <Icon icon={icon} color="accent" />
-      <Text color="text" style={styles.text}>
+      <Text color="text" maxFontSizeMultiplier={floating ? 1.4 : 2} style={styles.text}>
         {text}
       </Text>
       {children}

@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   },
   withPicture: { paddingLeft: SPACE.sm },
   middle: { alignItems: 'center', flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
-  words: { flexBasis: 110, flexGrow: 1, flexShrink: 1 },
+  words: { flexBasis: 104, flexGrow: 1, flexShrink: 1 },
 });

@@ -35,7 +35,7 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
         <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
             <View style={styles.words}>
-              <Text variant="title" size={24} role="heading">
+              <Text variant="title" size={22} role="heading">
                 {title}
               </Text>
               {note !== undefined && <Text aria-live="polite">{note}</Text>}

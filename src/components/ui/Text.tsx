@@ -16,6 +16,9 @@ const VARIANTS = {
   eyebrow: { size: 12, weight: 'SemiBold', color: 'secondaryText' },
 } as const;
 
+/** These characters fill their square, so a title reads as large at a smaller size. */
+const LARGEST_CJK = 28;
+
 type Props = NativeProps & {
   variant?: keyof typeof VARIANTS;
   size?: number;
@@ -40,7 +43,7 @@ export function Text({
   const interfaceLanguage = useLanguage();
   const language = digits ? 'en' : interfaceLanguage;
   const preset = VARIANTS[variant];
-  const fontSize = size ?? preset.size;
+  const fontSize = size ?? (language === 'en' ? preset.size : Math.min(preset.size, LARGEST_CJK));
   const isLargeLatin = language === 'en' && fontSize >= 24;
   const look: TextStyle = {
     color: palette[color ?? preset.color],

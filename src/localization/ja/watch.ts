@@ -5,7 +5,7 @@ export const watch: typeof english = {
   lastCourse: '前回 · {{minutes}}分',
   freeCourse: '無料 · {{minutes}}分',
   locked: 'スマホでロック解除',
-  kept: '続きから再開できます',
+  kept: '続きから再開',
   moveOf: '{{number}}/{{count}}種目め',
   ready: '準備',
   rest: '休憩',

@@ -25,9 +25,7 @@ export function FreeCourseCard({ course }: { course: CourseEntry }): ReactElemen
           <Text variant="eyebrow" color="accent">
             {t('catalogue.free')}
           </Text>
-          <Text variant="heading" size={20}>
-            {t(`courses.${course.id}.title`)}
-          </Text>
+          <Text variant="heading">{t(`courses.${course.id}.title`)}</Text>
           <Text size={14}>{courseFacts(t, course)}</Text>
         </View>
       </HeroCard>

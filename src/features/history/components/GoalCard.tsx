@@ -65,7 +65,7 @@ export function GoalCard(): ReactElement {
         <Text variant="eyebrow" color="accent">
           {t('history.goal')}
         </Text>
-        <Text variant="title" size={21}>
+        <Text variant="title" size={21} maxFontSizeMultiplier={1.5}>
           {done >= goal ? t('history.reached') : t('history.toGo', { count: goal - done })}
         </Text>
         {streak > 0 && (

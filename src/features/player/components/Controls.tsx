@@ -26,7 +26,7 @@ export function Controls({ id, role, running, pendingTap, isResting, onEnd }: Pr
   const side = {
     tone: 'secondary',
     iconSize: 22,
-    labelSize: 15,
+    labelSize: 14,
     maxLabelScale: 1.1,
     style: styles.side,
   } as const;
@@ -47,7 +47,7 @@ export function Controls({ id, role, running, pendingTap, isResting, onEnd }: Pr
           icon={running ? Pause : Play}
           iconFilled
           iconSize={22}
-          labelSize={21}
+          labelSize={19}
           maxLabelScale={1.1}
           tone={isResting && running ? 'rest' : 'primary'}
           busy={role === 'mirroring' && pendingTap === toggle}

@@ -21,7 +21,7 @@ import { command } from '@/store/workoutCommands';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
-import { usePlayerScale } from '../usePlayerScale';
+import { MAX_TEXT_SCALE, usePlayerScale } from '../usePlayerScale';
 
 type Props = { workout: WorkoutView };
 
@@ -47,6 +47,7 @@ function Caption({ workout }: Props): ReactElement {
       <Icon icon={unspoken ? VolumeOff : AudioLines} color={kind === 'work' ? 'accent' : 'rest'} />
       <Text
         testID="caption"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
         variant="label"
         size={size}
         aria-live={unspoken ? 'polite' : 'off'}
@@ -66,10 +67,10 @@ export function Floor({ workout }: Props): ReactElement {
   if (role === 'linkLost') {
     return (
       <View role="alert" aria-live="polite" style={[styles.banner, styles.lost]}>
-        <Text variant="label" centered>
+        <Text variant="label" centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {t('player.linkLost')}
         </Text>
-        <Text size={14} centered>
+        <Text size={14} centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {t('player.linkLostNote')}
         </Text>
       </View>
@@ -83,6 +84,7 @@ export function Floor({ workout }: Props): ReactElement {
           label={t('player.continueOnPhone')}
           icon={Smartphone}
           tone="raised"
+          maxLabelScale={MAX_TEXT_SCALE}
           onPress={() => dispatch(command({ type: 'move', id, to: 'phone' }))}
           style={styles.takeOver}
         />

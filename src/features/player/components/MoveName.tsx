@@ -7,7 +7,7 @@ import type { Step } from '@/domain/course';
 import { useLanguage } from '@/localization/useLanguage';
 import { SPACE } from '@/theme/metrics';
 
-import { usePlayerScale } from '../usePlayerScale';
+import { MAX_TEXT_SCALE, usePlayerScale } from '../usePlayerScale';
 
 /** As many characters as fit a line at full size. */
 const SHORT_NAME = { en: 14, ja: 7, zh: 7 };
@@ -21,11 +21,23 @@ export function MoveName({ step }: { step: Step }): ReactElement {
   const size = Math.max(20, Math.round((isShort ? 44 : 30) * (isWork ? 1 : 0.88) * usePlayerScale()));
   return (
     <View style={styles.heading}>
-      <Text testID={isWork ? 'move-name' : 'next-move'} variant="display" size={size} role="heading" centered>
+      <Text
+        testID={isWork ? 'move-name' : 'next-move'}
+        variant="display"
+        size={size}
+        role="heading"
+        maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        centered
+      >
         {name}
       </Text>
       {step.side && (
-        <Text variant="label" color={isWork ? 'accent' : 'rest'} centered>
+        <Text
+          variant="label"
+          color={isWork ? 'accent' : 'rest'}
+          centered
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
+        >
           {t(`player.${step.side}`)}
         </Text>
       )}

@@ -9,7 +9,7 @@ import { type Phase, stepAt } from '@/domain/steps';
 import type { WorkoutView } from '@/domain/workout/view';
 import { RADIUS, SPACE } from '@/theme/metrics';
 
-import { usePlayerScale } from '../usePlayerScale';
+import { MAX_TEXT_SCALE, usePlayerScale } from '../usePlayerScale';
 
 import { Countdown } from './Countdown';
 import { Floor } from './Floor';
@@ -27,7 +27,7 @@ export function RestScene({ workout, phase }: Props): ReactElement {
   const comingSeconds = workout.steps[workout.stepIndex + 1]?.seconds ?? 0;
   const heading = (
     <View style={styles.heading}>
-      <Text variant="eyebrow" size={13} color="rest" centered>
+      <Text variant="eyebrow" size={13} color="rest" centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {t('player.upNext', { count: comingSeconds })}
       </Text>
       <MoveName step={step} />
@@ -48,7 +48,7 @@ export function RestScene({ workout, phase }: Props): ReactElement {
             {t(`player.${phase}`)}
           </Text>
           {workout.role === 'leading' ? (
-            <Text size={16} weight="SemiBold" maxFontSizeMultiplier={1.4}>
+            <Text size={16} weight="SemiBold" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
               {t(`player.${phase}Note`)}
             </Text>
           ) : (

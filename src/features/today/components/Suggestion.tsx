@@ -28,7 +28,7 @@ export function FirstSuggestion({ course }: Props): ReactElement {
       <Touchable testID="suggestion" onPress={() => router.navigate(`/course/${course.id}`)}>
         <Card>
           <Inline gap={SPACE.md}>
-            <CourseCover course={course} width={104} height={96} />
+            <CourseCover course={course} width={96} height={88} />
             <View style={styles.words}>
               <Text variant="eyebrow" color="accent">
                 {t('catalogue.free')}
