@@ -2,12 +2,12 @@ import { readdirSync } from 'node:fs';
 import { sep } from 'node:path';
 import { pathToFileURL } from 'node:url';
 
-import type { Language } from '@/domain/language';
 import { addDays, format, formatDistance, formatDuration, formatRelative, type Locale } from 'date-fns';
 import { enUS } from 'date-fns/locale/en-US';
 import { ja } from 'date-fns/locale/ja';
 import { zhCN } from 'date-fns/locale/zh-CN';
 
+import type { Language } from '@/domain/language';
 
 import { projectPath } from '../paths';
 

@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@/domain/language';
 import { openSync } from 'fontkit';
 import { describe, expect, it } from 'vitest';
 
+import { LANGUAGES } from '@/domain/language';
 
 import { requiredCharacters } from './characters';
 import { FAMILIES, fontPath, WEIGHTS } from './families';

@@ -1,10 +1,11 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
-import { type Language, LANGUAGES } from '@/domain/language';
 import subsetFont from 'subset-font';
 
+import { type Language, LANGUAGES } from '@/domain/language';
 
 import { packageFile } from '../paths';
+
 import { requiredCharacters, spareCharacters } from './characters';
 import { FAMILIES, fontPath, WEIGHTS } from './families';
 
