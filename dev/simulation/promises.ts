@@ -25,6 +25,7 @@ export function createReferee(world: World, { entries, stored }: Ledger): Refere
   const { time } = world;
   const broken: string[] = [];
   const tally = { completions: 0, handOvers: 0, kills: 0 };
+  const excusedSince = { phone: -1, watch: -1 };
   const excusedUntil = { phone: -1, watch: -1 };
   const trails: Record<Device, { atMs: number; workout: WorkoutView | null }[]> = { phone: [], watch: [] };
   const lastSeen: Partial<Record<Device, { id: string; fromMs: number; toMs: number }>> = {};
@@ -32,6 +33,7 @@ export function createReferee(world: World, { entries, stored }: Ledger): Refere
     void (holds || broken.push(`At ${time.now()} ms: ${promise}`));
 
   function excuse(device: Device, ms: number): void {
+    if (time.now() > excusedUntil[device]) excusedSince[device] = time.now();
     excusedUntil[device] = Math.max(excusedUntil[device], time.now() + ms);
   }
 
@@ -95,7 +97,9 @@ export function createReferee(world: World, { entries, stored }: Ledger): Refere
 
   function onKilled(device: Device): void {
     const trail = trails[device].splice(0);
-    const from = trail.findLastIndex(({ atMs }) => atMs <= time.now() - RESUME_WITHIN_MS);
+    // A frozen app can finish no save, so the second is counted back from where the freeze began.
+    const lastRanMs = time.now() <= excusedUntil[device] ? excusedSince[device] : time.now();
+    const from = trail.findLastIndex(({ atMs }) => atMs <= lastRanMs - RESUME_WITHIN_MS);
     const seen = trail.slice(from).map(({ workout }) => workout);
     const id = seen[0]?.id;
     const led = seen.flatMap((workout) =>
