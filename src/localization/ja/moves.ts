@@ -1,6 +1,7 @@
 import type { MoveId } from '@/domain/moveId';
 
 import type { MoveText } from '../contentText';
+
 import { cardioMoves } from './moves/cardio';
 import { coreMoves } from './moves/core';
 import { lowerMoves } from './moves/lower';

@@ -69,7 +69,7 @@ export function perform(piece: Piece): { notes: Note[]; beats: number } {
       const voicing = piece.voicings[name]?.split(' ').map(midiOf);
       if (!voicing) throw new Error(`The chord "${name}" has no voicing.`);
       // Each phrase swells toward its middle and settles again.
-      const level = dynamic * (0.94 + 0.1 * Math.sin((Math.PI * index) / (names.length - 1)));
+      const level = dynamic * (0.94 + 0.1 * Math.sin((Math.PI * index) / Math.max(1, names.length - 1)));
       for (const [instrument, part] of Object.entries(parts)) {
         const bars = part.replace(/^pedal/, '').split('|');
         for (const note of barNotes(bars[index % bars.length] ?? '', voicing, part.startsWith('pedal'))) {

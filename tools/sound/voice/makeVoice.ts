@@ -55,7 +55,7 @@ async function workThrough(queue: Job[], models: Models, folder: string): Promis
 }
 
 function percent(share: number): string {
-  return `${(share * 100).toFixed(1)}%`;
+  return `${Number((share * 100).toPrecision(2))}%`;
 }
 
 function report(language: Language): void {

@@ -2,7 +2,7 @@ export const coreMoves = {
   pelvic_tilt: {
     name: 'Pelvic tilt',
     setup: 'Lie on your back with your knees bent.',
-    tip: 'Flatten your lower back, then let it go.',
+    tip: 'Press your lower back down, then let it go.',
   },
   supine_toe_tap: {
     name: 'Lying toe taps',
@@ -35,7 +35,7 @@ export const coreMoves = {
     tip: 'Turn your shoulder to the opposite knee.',
   },
   hollow_hold: {
-    name: 'Hollow hold',
+    name: 'Hollow body hold',
     setup: 'On your back, lift your shoulders, arms and legs.',
     tip: 'Press your back down and keep breathing.',
   },

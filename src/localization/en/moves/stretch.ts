@@ -99,7 +99,7 @@ export const stretchMoves = {
     tip: 'Let your lower back sink into the mat.',
   },
   side_lying_quad_stretch: {
-    name: 'Side-lying quad stretch',
+    name: 'Lying quad stretch',
     short: 'Quad stretch',
     setup: 'On your side, hold your top ankle behind you.',
     tip: 'Keep your knees together, hips forward.',

@@ -42,7 +42,7 @@ export const upperMoves = {
     tip: 'Tap the opposite shoulder without rocking.',
   },
   prone_w_raise: {
-    name: 'Lying W raise',
+    name: 'Lying W lift',
     setup: 'Lie face down with your elbows bent at your sides.',
     tip: 'Lift your arms and keep looking at the mat.',
   },

@@ -22,7 +22,7 @@ export const cardioMoves = {
   shadow_boxing: {
     name: 'シャドーボクシング',
     short: 'ボクシング',
-    setup: 'こぶしをあごの前に構えます。',
+    setup: '両手を握って、あごの前に構えます。',
     tip: 'ひじを伸ばしきらずに、パンチしましょう。',
   },
   jumping_jack: {

@@ -32,7 +32,7 @@ export const coreMoves = {
   bicycle_crunch: {
     name: 'バイシクルクランチ',
     short: 'バイシクル',
-    setup: '仰向けで、手は頭の後ろへ。',
+    setup: '仰向けでひざを上げ、手は頭の後ろへ。',
     tip: '肩を反対のひざに近づけましょう。',
   },
   hollow_hold: {

@@ -46,7 +46,7 @@ export const lowerMoves = {
     tip: '骨盤が傾かないように上げましょう。',
   },
   straight_leg_raise: {
-    name: '片脚レッグレイズ',
+    name: '仰向け脚上げ',
     setup: '仰向けで、片方のひざを立てます。',
     tip: '伸ばした脚を、ひざの高さまで上げます。',
   },

@@ -1,12 +1,12 @@
 export const stretchMoves = {
   shoulder_rolls: {
-    name: '肩回し',
+    name: 'ゆっくり肩回し',
     setup: 'まっすぐ立って、腕の力を抜きます。',
-    tip: '後ろへ大きく、ゆっくり回しましょう。',
+    tip: '前から後ろに、大きく回しましょう。',
   },
   neck_side_stretch: {
     name: '首のストレッチ',
-    setup: '頭をゆっくり横に倒します。',
+    setup: 'まっすぐ立って、頭をゆっくり横に倒します。',
     tip: '肩は下げたまま、痛くない範囲で。',
   },
   standing_side_bend: {
@@ -41,7 +41,7 @@ export const stretchMoves = {
   },
   cat_cow: {
     name: '猫と牛のポーズ',
-    setup: '四つんばいになります。',
+    setup: '手を肩の下について、四つんばいになります。',
     tip: '吸って背中を反らし、吐いて丸めます。',
   },
   childs_pose: {
@@ -55,7 +55,8 @@ export const stretchMoves = {
     tip: '体を起こしたまま、腰を前に進めます。',
   },
   downward_dog: {
-    name: 'ダウンドッグ',
+    name: '下向きの犬のポーズ',
+    short: 'ダウンドッグ',
     setup: '四つんばいから、お尻を高く上げます。',
     tip: 'ひざは曲げてもいいので、背中を長く。',
   },
@@ -68,7 +69,7 @@ export const stretchMoves = {
     name: '内もものストレッチ',
     short: '内もも伸ばし',
     setup: '座って、足の裏を合わせます。',
-    tip: '背すじを伸ばし、ひざは自然に下ろします。',
+    tip: '背中を伸ばし、ひざは自然に下ろします。',
   },
   supine_hamstring_stretch: {
     name: 'もも裏のストレッチ',
@@ -78,12 +79,12 @@ export const stretchMoves = {
   },
   figure_four_stretch: {
     name: 'お尻のストレッチ',
-    setup: '仰向けで、足首を反対のひざへ。',
+    setup: '仰向けで、足首を反対のひざに乗せます。',
     tip: '頭は床につけたまま、脚を引き寄せます。',
   },
   supine_twist: {
     name: '仰向けツイスト',
-    setup: '両ひざをそろえて、横に倒します。',
+    setup: '腕を広げて、両ひざを横に倒します。',
     tip: '両肩は、マットにつけておきましょう。',
   },
   knees_to_chest: {
@@ -99,7 +100,7 @@ export const stretchMoves = {
   },
   belly_breathing: {
     name: '腹式呼吸',
-    setup: '仰向けで、両手をお腹へ。',
+    setup: '仰向けで、両手をお腹に当てます。',
     tip: 'お腹をふくらませて、ゆっくり吐きます。',
   },
 };

@@ -10,7 +10,7 @@ export const coreMoves = {
     tip: '双脚轮流点地，腰部不要抬起。',
   },
   dead_bug: {
-    name: '死虫式',
+    name: '仰卧死虫式',
     setup: '平躺，双手向上伸直，抬起膝盖。',
     tip: '腰部贴地，伸出相反的手和脚。',
   },
