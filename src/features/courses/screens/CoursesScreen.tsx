@@ -12,6 +12,8 @@ import { FreeCourseCard } from '../components/FreeCourseCard';
 
 const CATALOGUE = catalogueOf(COURSES);
 const MINUTES = COURSES.map((course) => course.durationSec / 60);
+/** Left alone, the list lays itself out again for every two rows. */
+const FIRST_SCREENFUL = { initialDrawBatchSize: 12 };
 
 export function CoursesScreen(): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +32,7 @@ export function CoursesScreen(): ReactElement {
         renderItem={renderItem}
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
+        overrideProps={FIRST_SCREENFUL}
         ListHeaderComponent={<TabHeader title={t('tabs.courses')} aside={range} />}
         contentContainerStyle={useTabContentStyle()}
       />
