@@ -8,13 +8,13 @@ describe('playback', () => {
   const clip = clipOf(ANIMATIONS.squat);
 
   it('shows the poster until it plays, and then starts from the beginning', () => {
-    const nextFrame = playbackOf(ANIMATIONS.squat);
+    const nextFrame = playbackOf('squat');
     expect(nextFrame(5000, false).scene).toEqual(clip.sceneAt(clip.poster));
     expect(nextFrame(9000, true).scene).toEqual(clip.sceneAt(0));
   });
 
   it('carries on from where it was paused', () => {
-    const nextFrame = playbackOf(ANIMATIONS.squat);
+    const nextFrame = playbackOf('squat');
     nextFrame(0, true);
     nextFrame(500, true);
     expect(nextFrame(700, false).scene).toEqual(clip.sceneAt(0.5));

@@ -4,7 +4,6 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { STILLS } from '@/assets/pictures/stills';
 import type { Side } from '@/domain/course';
-import { ANIMATIONS } from '@/figure/animations';
 import { paintScene } from '@/figure/drawing/paint';
 import { PALETTES, type Scheme } from '@/figure/drawing/palette';
 import type { FigureId } from '@/figure/figureId';
@@ -24,14 +23,14 @@ type Props = {
 
 /** The coach, as large as her whole move fits the view, with her mat on its bottom edge. */
 export function Figure({ figureId, side, playing, scheme, matColor, style }: Props): ReactElement {
-  const nextFrame = useMemo(() => playbackOf(ANIMATIONS[figureId], side), [figureId, side]);
+  const nextFrame = useMemo(() => playbackOf(figureId, side), [figureId, side]);
 
   const draw = useCallback<Draw>(
-    (skia, canvas, size) => {
-      const { scene, ...placing } = nextFrame(performance.now(), playing);
+    (skia, canvas, size, animated) => {
+      const { scene, ...placing } = nextFrame(performance.now(), animated);
       paintScene(skia, canvas, scene, { ...placing, size, palette: PALETTES[scheme], matColor });
     },
-    [nextFrame, playing, scheme, matColor],
+    [nextFrame, scheme, matColor],
   );
 
   const still = (

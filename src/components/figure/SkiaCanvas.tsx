@@ -20,7 +20,12 @@ export function SkiaCanvas({ draw, animated }: CanvasProps): ReactElement {
     if (!inFront || size.width === 0 || size.height === 0) return;
     return paintFrames(() => {
       const recorder = Skia.PictureRecorder();
-      draw(Skia, recorder.beginRecording({ x: 0, y: 0, width: size.width, height: size.height }), size);
+      draw(
+        Skia,
+        recorder.beginRecording({ x: 0, y: 0, width: size.width, height: size.height }),
+        size,
+        animated,
+      );
       const next = recorder.finishRecordingAsPicture();
       recorder.dispose();
       // Only the UI thread knows when it has finished with the previous picture.

@@ -3,8 +3,8 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import type { SkiaApi } from '@/figure/skiaApi';
 
-import type { CanvasProps } from './canvasProps';
-import { loadSkia } from './loadSkia';
+import type { CanvasProps, Draw } from './canvasProps';
+import { loadSkia, skiaIfLoaded } from './loadSkia';
 import { paintFrames } from './paintFrames';
 
 const MAX_DENSITY = 2;
@@ -12,7 +12,8 @@ const MAX_DENSITY = 2;
 /** Fills its parent. It paints in software: WebGL crawls without a GPU, and a page gets only 16 contexts. */
 export function SkiaCanvas({ draw, animated, placeholder }: CanvasProps): ReactElement {
   const element = useRef<HTMLCanvasElement>(null);
-  const [skia, setSkia] = useState<SkiaApi>();
+  const painted = useRef<{ draw: Draw; size: object }>(null);
+  const [skia, setSkia] = useState(skiaIfLoaded);
   const [size, setSize] = useState({ width: 0, height: 0 });
   const density = Math.min(PixelRatio.get(), MAX_DENSITY);
   const width = Math.round(size.width * density);
@@ -25,6 +26,9 @@ export function SkiaCanvas({ draw, animated, placeholder }: CanvasProps): ReactE
   useLayoutEffect(() => {
     const context = element.current?.getContext('2d');
     if (!skia || !context || width === 0 || height === 0) return;
+    // Stopping leaves the last frame as it is.
+    if (!animated && painted.current?.draw === draw && painted.current.size === size) return;
+    painted.current = { draw, size };
     const surface = skia.Surface.Make(width, height);
     if (!surface) return;
     const canvas = surface.getCanvas();
@@ -35,7 +39,7 @@ export function SkiaCanvas({ draw, animated, placeholder }: CanvasProps): ReactE
 
     const stop = paintFrames(() => {
       canvas.clear(skia.Color('transparent'));
-      draw(skia, canvas, size);
+      draw(skia, canvas, size, animated);
       const pixels = new Uint8ClampedArray(canvas.readPixels(0, 0, format)?.buffer as ArrayBuffer);
       context.putImageData(new ImageData(pixels, width, height), 0, 0);
     }, animated);

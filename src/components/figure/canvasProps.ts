@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import type { SkiaApi } from '@/figure/skiaApi';
 
-export type Draw = (skia: SkiaApi, canvas: SkCanvas, size: SkSize) => void;
+export type Draw = (skia: SkiaApi, canvas: SkCanvas, size: SkSize, animated: boolean) => void;
 
 export type CanvasProps = {
   /** Called whenever it changes, and on every frame while `animated`. */

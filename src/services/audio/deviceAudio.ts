@@ -31,7 +31,7 @@ export function createDeviceAudio(
 ): AudioOutput {
   const interruptions = createSignal();
   let channels: { music: Channel; voice: Channel } | null = null;
-  let claim: Promise<unknown> | null = null;
+  let claim: Promise<unknown> | 'held' | null = null;
   let track: MusicTrack | null = null;
   let preparedClip: number | null = null;
   // Each grows with every order to its player, so that a start still waiting for the claim knows it was overtaken.
@@ -48,8 +48,13 @@ export function createDeviceAudio(
 
   function onceClaimed(channel: keyof typeof orders, start: () => void): void {
     const order = ++orders[channel];
-    claim ??= claimAudio().catch(() => (claim = null));
-    void claim.then(() => order === orders[channel] && start());
+    // Even a settled promise would put a count behind the screen's redraw.
+    if (claim === 'held') return start();
+    const claiming = (claim ??= claimAudio().catch(() => (claim = null)));
+    void claiming.then(() => {
+      if (claim === claiming) claim = 'held';
+      if (order === orders[channel]) start();
+    });
   }
 
   function prepareLine(language: Language, line: LineId): void {

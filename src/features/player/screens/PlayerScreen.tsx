@@ -17,8 +17,12 @@ export function PlayerScreen(): ReactElement | null {
   const hasResult = usePhoneSelector((state) => isOver && selectSession(state, id) !== undefined);
 
   useEffect(() => {
-    dispatch(playerChanged({ isOpen: true }));
-    return () => dispatch(closePlayer());
+    // Setting up the sound takes a moment, so the screen is drawn first.
+    const opening = setTimeout(() => dispatch(playerChanged({ isOpen: true })));
+    return () => {
+      clearTimeout(opening);
+      dispatch(closePlayer());
+    };
   }, [dispatch]);
 
   useEffect(() => {

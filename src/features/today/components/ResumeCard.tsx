@@ -21,7 +21,7 @@ export function ResumeCard(): ReactElement | null {
   const dispatch = usePhoneDispatch();
   const isFocused = useIsFocused();
   // Under the Player there is no need to redraw every second.
-  const workout = usePhoneSelector(selectWorkout, (a, b) => a === b || (!isFocused && a?.id === b?.id));
+  const workout = usePhoneSelector(selectWorkout, (a, b) => a === b || !isFocused);
   if (!workout) return null;
 
   function resume(): void {
