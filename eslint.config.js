@@ -87,6 +87,11 @@ module.exports = defineConfig([
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {
+    // It has a package of its own, which `npm ci` does not install.
+    files: ['tools/sound/**'],
+    rules: { 'import/no-unresolved': ['error', { ignore: ['^subset-font$', '^@tonejs/midi$'] }] },
+  },
+  {
     files: SHIPPED,
     ignores: TESTS,
     rules: {
