@@ -1,6 +1,7 @@
 import { CATEGORIES, type Category, type Course } from '@/domain/course';
 import type { CourseId } from '@/domain/courseId';
 import type { MoveId } from '@/domain/moveId';
+import { opensMove, totalSeconds } from '@/domain/steps';
 
 import type { Level } from './move';
 import { MOVES } from './moves';
@@ -32,13 +33,11 @@ const PLANS: Record<Category, readonly Plan[]> = {
 
 function courseOf(plan: Plan, category: Category): CourseEntry {
   const steps = stepsOf(plan);
-  const moveIds = steps
-    .filter((step) => step.kind === 'work' && step.side !== 'right')
-    .map((step) => step.moveId);
+  const moveIds = steps.filter(opensMove).map((step) => step.moveId);
   return {
     id: plan.id,
     category,
-    durationSec: steps.reduce((total, step) => total + step.seconds, 0),
+    durationSec: totalSeconds(steps),
     isFree: plan.id === FREE_COURSE_ID,
     steps,
     level: plan.level,

@@ -5,3 +5,7 @@ export type Device = (typeof DEVICES)[number];
 export type Reach = 'unpaired' | 'notInstalled' | 'outOfReach' | 'asleep' | 'reachable';
 
 export type Vibration = 'work' | 'switch' | 'rest' | 'finish';
+
+export function canBeReached(reach: Reach): reach is 'reachable' | 'asleep' {
+  return reach === 'reachable' || reach === 'asleep';
+}

@@ -30,11 +30,6 @@ export function selectFullAccess(state: PhoneState): boolean {
   return hasFullAccess(accessEndOf(state.entitlement), state.moment.wallMs);
 }
 
-/** A sleeping watch app that the phone can wake counts. */
-export function selectIsWatchAvailable({ workouts: { reach } }: PhoneState): boolean {
-  return reach === 'reachable' || reach === 'asleep';
-}
-
 export const selectCountedDays = createSelector(selectSessions, selectDigests, countedDays);
 export const selectStreak = createSelector(selectCountedDays, selectToday, streakOf);
 export const selectDaysThisWeek = createSelector(selectCountedDays, selectToday, daysTrainedInWeek);

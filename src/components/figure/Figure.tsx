@@ -39,7 +39,7 @@ export function Figure({ figureId, side, playing, scheme, matColor, style }: Pro
       contentFit="contain"
       contentPosition="bottom"
       accessibilityLabel=""
-      style={[StyleSheet.absoluteFill, side === 'right' && styles.mirrored]}
+      style={[styles.still, side === 'right' && styles.mirrored]}
     />
   );
   return (
@@ -51,5 +51,7 @@ export function Figure({ figureId, side, playing, scheme, matColor, style }: Pro
 
 const styles = StyleSheet.create({
   untouchable: { pointerEvents: 'none' },
+  // Wider than a narrow view, so that she is as tall in the still as she will be on the canvas.
+  still: { alignSelf: 'center', aspectRatio: 4 / 3, height: '100%' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -1,3 +1,5 @@
+import { canBeReached } from '../device';
+
 import type { OpenCopy, OpenRun } from './copy';
 import { play } from './run';
 import type { Now, State } from './state';
@@ -14,7 +16,7 @@ export function isHeardRunning(state: State, { id, run }: OpenCopy): boolean {
 export function isLinkLost(state: State, copy: OpenCopy): boolean {
   if (copy.run.leader === state.device) return false;
   if (copy.run.state === 'running') return !isHeardRunning(state, copy);
-  return state.reach !== 'reachable' && state.reach !== 'asleep';
+  return !canBeReached(state.reach);
 }
 
 /** The run as the user sees it: a mirror counts on from the last copy. */

@@ -1,19 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { FreeCourseWords } from '@/components/workout/FreeCourseWords';
 import { HeroCard } from '@/components/workout/HeroCard';
 import { Still } from '@/components/workout/Thumbnail';
 import type { CourseEntry } from '@/data/courses';
 import { coverOf } from '@/figure/cover';
-import { courseFacts } from '@/localization/courseFacts';
 import { SPACE } from '@/theme/metrics';
 
 export function FreeCourseCard({ course }: { course: CourseEntry }): ReactElement {
-  const { t } = useTranslation();
   return (
     <Touchable
       testID="course-row"
@@ -22,11 +19,7 @@ export function FreeCourseCard({ course }: { course: CourseEntry }): ReactElemen
     >
       <HeroCard height={136} picture={<Still figureId={coverOf(course)} />}>
         <View style={styles.words}>
-          <Text variant="eyebrow" color="accent">
-            {t('catalogue.free')}
-          </Text>
-          <Text variant="heading">{t(`courses.${course.id}.title`)}</Text>
-          <Text size={14}>{courseFacts(t, course)}</Text>
+          <FreeCourseWords course={course} />
         </View>
       </HeroCard>
     </Touchable>

@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import type { CourseEntry } from '@/data/courses';
-import type { Device } from '@/domain/device';
+import { canBeReached, type Device } from '@/domain/device';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
 import { chooseCourse, startCourse } from '@/store/workoutCommands';
 
@@ -19,7 +19,7 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
   const dispatch = usePhoneDispatch();
   const navigation = useNavigation();
   const reach = usePhoneSelector((state) => state.workouts.reach);
-  const obstacle = reach === 'reachable' || reach === 'asleep' ? null : reach;
+  const obstacle = canBeReached(reach) ? null : reach;
   const [waitingFor, setWaitingFor] = useState<Device | null>(null);
 
   useEffect(() => dispatch(chooseCourse(course)), [course, dispatch]);

@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Row';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { FreeCourseWords } from '@/components/workout/FreeCourseWords';
 import { CourseCover } from '@/components/workout/Thumbnail';
 import type { CourseEntry } from '@/data/courses';
 import { courseFacts } from '@/localization/courseFacts';
@@ -30,11 +31,7 @@ export function FirstSuggestion({ course }: Props): ReactElement {
           <Inline gap={SPACE.md}>
             <CourseCover course={course} width={96} height={88} />
             <View style={styles.words}>
-              <Text variant="eyebrow" color="accent">
-                {t('catalogue.free')}
-              </Text>
-              <Text variant="heading">{t(`courses.${course.id}.title`)}</Text>
-              <Text size={14}>{courseFacts(t, course)}</Text>
+              <FreeCourseWords course={course} />
               <Text size={14}>{t('today.gentle')}</Text>
             </View>
           </Inline>
