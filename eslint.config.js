@@ -52,6 +52,7 @@ module.exports = defineConfig([
       'wear/android',
       '**/expo-env.d.ts',
       'targets/watch/Bundled',
+      'assets',
     ],
   },
   expo,

@@ -1,8 +1,6 @@
 import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import type { SkiaApi } from '@/figure/skiaApi';
-
 import type { CanvasProps, Draw } from './canvasProps';
 import { loadSkia, skiaIfLoaded } from './loadSkia';
 import { paintFrames } from './paintFrames';

@@ -50,7 +50,8 @@ export function createDeviceAudio(
     const order = ++orders[channel];
     // Even a settled promise would put a count behind the screen's redraw.
     if (claim === 'held') return start();
-    const claiming = (claim ??= claimAudio().catch(() => (claim = null)));
+    const claiming = claim ?? claimAudio().catch(() => (claim = null));
+    claim = claiming;
     void claiming.then(() => {
       if (claim === claiming) claim = 'held';
       if (order === orders[channel]) start();
