@@ -16,9 +16,15 @@ describe('playback', () => {
   it('carries on from where it was paused', () => {
     const nextFrame = playbackOf('squat');
     nextFrame(0, true);
-    nextFrame(500, true);
-    expect(nextFrame(700, false).scene).toEqual(clip.sceneAt(0.5));
+    nextFrame(50, true);
+    expect(nextFrame(70, false).scene).toEqual(clip.sceneAt(0.05));
     nextFrame(60_000, true);
-    expect(nextFrame(60_250, true).scene).toEqual(clip.sceneAt(0.75));
+    expect(nextFrame(60_025, true).scene).toEqual(clip.sceneAt(0.075));
+  });
+
+  it('moves on by a tenth of a second at most after time in the background', () => {
+    const nextFrame = playbackOf('squat');
+    nextFrame(0, true);
+    expect(nextFrame(60_000, true).scene).toEqual(clip.sceneAt(0.1));
   });
 });
