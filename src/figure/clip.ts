@@ -19,7 +19,7 @@ export type Clip = {
   frame: (times?: number[]) => Framing;
 };
 
-// The order is fixed for a move: sorting by depth makes parts swap places as they pass.
+// A move sets its own order: sorting by depth makes parts swap places as they pass.
 const FROM_SIDE: Layer[] = ['rightArm', 'rightLeg', 'body', 'head', 'leftLeg', 'leftArm'];
 const FROM_FRONT: Layer[] = ['body', 'rightLeg', 'leftLeg', 'head', 'rightArm', 'leftArm'];
 const SIDE_ON_WITHIN = 55;
@@ -28,9 +28,11 @@ const SIDE_ON_WITHIN = 55;
 export function clipOf(animation: Animation, small = false): Clip {
   const timeline = timelineOf(animation);
   const view = { camera: cameraOf(animation.camera), small, grow: small ? 0.9 : 0 };
-  const { mood = 'smile', poster } = animation;
+  const { mood = 'smile', poster, reorder } = animation;
   const sideOn = Math.max(...animation.camera, Math.abs(timeline.poseAt(poster).trunk.roll)) < SIDE_ON_WITHIN;
   const order = animation.order ?? (sideOn ? FROM_SIDE : FROM_FRONT);
+  const orderAt = (played: number): readonly Layer[] =>
+    reorder && loopedTime(timeline, played) >= reorder.at ? reorder.order : order;
 
   const poseAt = (played: number): PoseValues => {
     const pose = timeline.poseAt(loopedTime(timeline, played));
@@ -63,7 +65,7 @@ export function clipOf(animation: Animation, small = false): Clip {
         eyesOpen: small || played === poster ? 1 : eyesOpenAt(played),
         sway: hairSway(skeleton.trunk.head, earlier.head),
       };
-      return sceneOf(view, skeleton, life, order, sideOn);
+      return sceneOf(view, skeleton, life, orderAt(played), sideOn);
     },
   };
 }

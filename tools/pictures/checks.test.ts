@@ -47,6 +47,8 @@ describe('the checks', () => {
     ['out of reach', { arms: { pin: [90, 130, 13] } }],
     ['slide', { legs: { toesOut: 50 } }],
     ['below floor', { leftLeg: { floor: [0, -3, 9] } }],
+    ['overlap', { leftLeg: { aim: [0, -20, 0] } }],
+    ['overlap', { leftArm: { onChest: [0, -20, 0] } }],
     ['knee', { leftLeg: { aim: [0, 0, 165] } }],
     ['elbow', { arms: { aim: [0, 0, 160] } }],
     ['hip', { leftLeg: { aim: [145, 0, 90] } }],

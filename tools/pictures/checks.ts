@@ -7,6 +7,7 @@ import type { PoseValues } from '@/figure/motion/poseValues';
 import { clamp, DEGREE, distance, dot, type Vec } from '@/figure/vector';
 
 import { overhang } from './balance';
+import { overlapsOf } from './overlaps';
 
 /** Centimetres, or degrees for the joints. */
 const LIMITS = {
@@ -14,6 +15,8 @@ const LIMITS = {
   'out of reach': 0.5,
   slide: 0.5,
   'below floor': 0.5,
+  // Flesh gives about this much where two parts rest on each other.
+  overlap: 3,
   knee: 155,
   elbow: 150,
   hip: 135,
@@ -94,6 +97,7 @@ export function checkClip({ timeline, skeletonAt }: Pick<Clip, 'timeline' | 'ske
     const skeleton = skeletonAt(time);
     const landmarks = landmarksOf(skeleton);
     for (const reading of jointReadings(skeleton, timeline.poseAt(time))) note(time, reading);
+    for (const { parts, depth } of overlapsOf(skeleton)) note(time, ['overlap', parts, depth]);
     for (const { name, at, radius } of landmarks) {
       note(time, ['below floor', name, radius - at[1]]);
       if (at[1] - radius > TOUCHING) landedAt.delete(name);

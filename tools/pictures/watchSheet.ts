@@ -20,15 +20,16 @@ type WatchFrames = {
 const CELL = { width: 140, wideWidth: 200, height: 108 };
 // Keeps a neighbouring frame from bleeding in when a watch scales the sheet.
 const GUTTER = 1;
-const BELOW_HIPS = 74;
+// Where each close-up cuts her, in centimetres down the screen from the floor.
+const CUTS = { hipsUp: { bottom: -74 }, kneesDown: { top: -62 } };
 const COLUMNS = 8;
 const FRAMES_A_SECOND = 15;
 // A watch holds the whole sheet decoded: 4.8 MB at this many wide frames.
 const MAX_FRAMES = 56;
 
-function watchFraming({ frame }: Clip, { hipsUp }: Animation): Framing {
+function watchFraming({ frame }: Clip, { watchCloseUp }: Animation): Framing {
   const { mat, bounds } = frame();
-  return { mat, bounds: hipsUp ? { ...bounds, bottom: -BELOW_HIPS } : bounds };
+  return { mat, bounds: watchCloseUp ? { ...bounds, ...CUTS[watchCloseUp] } : bounds };
 }
 
 export function watchFrames(animation: Animation): WatchFrames {

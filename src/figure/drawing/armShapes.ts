@@ -40,21 +40,32 @@ export function sleeveOutline({ camera, grow }: View, { limb }: Arm): Outline {
   return tube([at(0.3, 4.65), at(5.5, 5), at(12.5, 4.6)], 'joined', 'cut');
 }
 
+function forearmDiscs(view: View, { limb }: Arm): [elbow: Disc, middle: Disc, wrist: Disc] {
+  const { camera, grow } = view;
+  return [
+    jointDisc(view, limb, 3.5),
+    camera.disc(along(limb.joint, limb.lower, 8), 3.65 + grow),
+    camera.disc(limb.end, 2.25 + grow),
+  ];
+}
+
+/** The forearm and hand alone, to lie over an arm that is already drawn. */
+export function forearmShapes(view: View, arm: Arm, far: boolean): Shape[] {
+  return shaded(far ? 'farSkin' : 'skin', [
+    tube(forearmDiscs(view, arm), 'joined'),
+    ...handOutlines(view, arm),
+  ]);
+}
+
 export function armShapes(view: View, arm: Arm, sleeve: Outline, far: boolean): Shape[] {
   const { camera, grow } = view;
-  const { root, joint, end, upper, lower } = arm.limb;
-  const elbow = jointDisc(view, arm.limb, 3.5);
-  const upperArm = tube([camera.disc(along(root, upper, 10), 4.25 + grow), elbow]);
-  const forearm = [elbow, camera.disc(along(joint, lower, 8), 3.65 + grow), camera.disc(end, 2.25 + grow)];
-  const hand = handOutlines(view, arm);
+  const { root, end, upper, lower } = arm.limb;
+  const forearm = forearmDiscs(view, arm);
+  const upperArm = tube([camera.disc(along(root, upper, 10), 4.25 + grow), forearm[0]]);
   const skin = far ? 'farSkin' : 'skin';
   const clothing = shaded(far ? 'farTop' : 'top', [sleeve]);
   const foldsOverSleeve = dot(upper, lower) < 0.3 && dot(minus(end, root), camera.near) > 8;
   return foldsOverSleeve
-    ? [
-        ...shaded(skin, [upperArm, tube(forearm)]),
-        ...clothing,
-        ...shaded(skin, [tube(forearm, 'joined'), ...hand]),
-      ]
-    : [...shaded(skin, [upperArm, tube(forearm), ...hand]), ...clothing];
+    ? [...shaded(skin, [upperArm, tube(forearm)]), ...clothing, ...forearmShapes(view, arm, far)]
+    : [...shaded(skin, [upperArm, tube(forearm), ...handOutlines(view, arm)]), ...clothing];
 }

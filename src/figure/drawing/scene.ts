@@ -2,7 +2,7 @@ import type { Skeleton } from '../body/skeleton';
 import type { Layer } from '../motion/animation';
 import { along, type Vec } from '../vector';
 
-import { armShapes, sleeveOutline } from './armShapes';
+import { armShapes, forearmShapes, sleeveOutline } from './armShapes';
 import type { Disc } from './camera';
 import type { Expression } from './faceShapes';
 import { headShapes } from './headShapes';
@@ -55,6 +55,7 @@ export function sceneOf(
     head: () => headShapes(view, trunk.head, life, life.sway),
     leftArm: () => armShapes(view, leftArm, leftSleeve, false),
     rightArm: () => armShapes(view, rightArm, rightSleeve, sideOn),
+    rightForearm: () => forearmShapes(view, rightArm, sideOn),
     leftLeg: () => legShapes(view, leftLeg, leftThigh, false),
     rightLeg: () => legShapes(view, rightLeg, rightThigh, sideOn),
   };

@@ -11,7 +11,7 @@ import type { View } from './view';
 
 // At each joint from her hem up: how far she extends in front, behind and to each side, and how much of a
 // breath and of a swelling belly shows there.
-const SECTIONS = [
+export const SECTIONS = [
   { front: 9.6, back: 8.9, side: 13.3, breath: 0.2, belly: 0.75 },
   { front: 8.7, back: 7.7, side: 11.4, breath: 0.6, belly: 1 },
   { front: 9.8, back: 8.4, side: 11.8, breath: 1, belly: 0.45 },
@@ -19,7 +19,7 @@ const SECTIONS = [
   { front: 9.8, back: 8.6, side: 12.4, breath: 0.8, belly: 0 },
   { front: 4.4, back: 5.4, side: 6, breath: 0, belly: 0 },
 ];
-const HEM = 2;
+export const HEM = 2;
 const BREATH_DEPTH = 0.9;
 
 /** Left, then right. From the side, only the left ones join on the viewer's side of her. */

@@ -113,7 +113,8 @@ export type Key = Pose & {
   via?: true;
 };
 
-export type Layer = 'rightArm' | 'rightLeg' | 'body' | 'head' | 'leftLeg' | 'leftArm';
+/** `rightForearm` draws that part of the arm again, so that it can wrap around another layer. */
+export type Layer = 'rightArm' | 'rightLeg' | 'body' | 'head' | 'leftLeg' | 'leftArm' | 'rightForearm';
 export type Mood = 'smile' | 'calm' | 'joy';
 
 export type Animation = {
@@ -130,9 +131,11 @@ export type Animation = {
   poster: number;
   /** Back to front, where the camera's usual order is wrong. */
   order?: readonly Layer[];
+  /** Another order from this time on. Choose a moment at which the parts that swap are side by side. */
+  reorder?: { at: number; order: readonly Layer[] };
   mood?: Mood;
-  /** A watch shows her from the hips up, for a standing move in which her legs do nothing. */
-  hipsUp?: true;
+  /** The part of her that a watch shows, for a standing move whose action is small. */
+  watchCloseUp?: 'hipsUp' | 'kneesDown';
 };
 
 export type Animations = Partial<Record<FigureId, Animation>>;

@@ -13,27 +13,30 @@ const ON_GUARD: Pose = {
 };
 const PUNCH: Partial<ArmPose> = { aim: [90, 32, 20], elbowOut: 30, palm: 40, shrug: [3, 0.5, 0] };
 
-const ARMS_LOOSE: Partial<ArmPose> = { ...ARM_AT_SIDE, aim: [11, 55, 14] };
+const ARMS_LOOSE: Partial<ArmPose> = { ...ARM_AT_SIDE, aim: [14, 70, 14] };
+// A wide stance takes her knees outside her arms and leaves room for her chest between them.
+const FEET_WIDE = { floor: [0, 0, 23], toesOut: 18 } as const;
 const CROUCH: Pose = {
-  pelvis: [-14, 47, 0],
-  prop: [32, WRIST_HEIGHT, STRAIGHT_ARM],
+  pelvis: [-10, 46, 0],
+  prop: [43, WRIST_HEIGHT, STRAIGHT_ARM],
   spine: [36, 0, 0],
-  tuck: 24,
+  tuck: 29,
   head: [-25, 0, 0],
-  arms: { floor: [32, 0, 18], spread: 0.5 },
-  legs: { floor: [0, 0, 8], heel: 30 },
+  arms: { floor: [43, 0, 13], spread: 0.5 },
+  legs: { ...FEET_WIDE, heel: 32, kneeOut: 36 },
 };
 const BENDING: Pose = {
   pelvis: [-16, 54, 0],
   lean: 42,
   spine: [16, 0, 0],
   head: [-20, 0, 0],
-  arms: { aim: [78, 8, 8], palm: 85, wrist: -60 },
-  legs: { heel: 0 },
+  arms: { aim: [84, 2, 8], palm: 85, wrist: -60 },
+  legs: { heel: 0, kneeOut: 18 },
 };
-const STEPPED_BACK = { floor: [-100, 0, 8], heel: 74 } as const;
-const ONE_LEG_BACK: Pose = { pelvis: [-17, 50, 0], spine: [30, 0, 0], tuck: 30 };
-const HIPS_UP = { via: true, pelvis: [-21, 58, 0] } as const;
+const STEPPED_BACK = { floor: [-89, 0, 10], heel: 74, toesOut: 0, kneeOut: 0 } as const;
+const ONE_LEG_BACK: Pose = { pelvis: [-11, 49, 0], spine: [27, 0, 0], tuck: 26 };
+const HIPS_BACK = { via: true, pelvis: [-17, 55, 0] } as const;
+const HIPS_UP = { via: true, pelvis: [-11, 59, 0] } as const;
 
 export const CARDIO = {
   march_in_place: {
@@ -267,17 +270,17 @@ export const CARDIO = {
   },
   step_back_burpee: {
     camera: [14, 7],
-    start: [STANDING, { arms: ARMS_LOOSE, legs: { floor: [0, 0, 8], toesOut: 0 } }],
+    start: [STANDING, { arms: ARMS_LOOSE, legs: { ...FEET_WIDE, kneeOut: 18 } }],
     keys: [
       { at: 0.8, ...BENDING },
       { at: 1.3, ...CROUCH },
-      { at: 1.65, ...HIPS_UP },
+      { at: 1.65, ...HIPS_BACK },
       { at: 2, ...ONE_LEG_BACK, leftLeg: STEPPED_BACK },
       { at: 2.35, ...HIPS_UP, rightLeg: { heel: 70 } },
       {
         at: 2.7,
         hold: 0.4,
-        pelvis: [-11.7, 41, 0],
+        pelvis: [-0.8, 41, 0],
         tuck: 0,
         spine: [0, 0, 0],
         head: [-6, 0, 0],
@@ -285,7 +288,7 @@ export const CARDIO = {
       },
       { at: 3.45, ...HIPS_UP, leftLeg: { heel: 70 } },
       { at: 3.8, ...ONE_LEG_BACK, leftLeg: CROUCH.legs },
-      { at: 4.15, ...HIPS_UP },
+      { at: 4.15, ...HIPS_BACK },
       { at: 4.5, ...CROUCH },
       { at: 5, ...BENDING },
       { at: 5.8, stand: [2, 0, 0], lean: 0, spine: [-4, 0, 0], tuck: 0, head: [-2, 0, 0], arms: ARMS_LOOSE },

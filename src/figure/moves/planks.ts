@@ -68,7 +68,7 @@ export const PLANKS = {
     ],
     keys: [
       { at: 1.2, via: true, prop: [56, 3, 52.3] },
-      { at: 2.4, pelvis: [-8.4, 77.6, 0], prop: [56, 3, 54.7], head: [24, 0, 0], legs: { heel: 22 } },
+      { at: 2.4, pelvis: [-12.5, 73.8, 0], prop: [56, 3, 54.7], head: [24, 0, 0], legs: { heel: 36 } },
     ],
     loop: 'hold',
     poster: 2.6,

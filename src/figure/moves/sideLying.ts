@@ -52,7 +52,7 @@ export const SIDE_LYING_MOVES = {
     start: [
       HEAD_ON_HAND,
       {
-        leftArm: { floor: [36, 0, 24], fingersOut: 30, elbowOut: 40 },
+        leftArm: { floor: [38, 0, 27], fingersOut: 30, elbowOut: 75, shrug: [3, 0, 0] },
         leftLeg: { aim: [0, -8, 0], point: 0 },
         rightLeg: { aim: [14, 3, 34] },
       },

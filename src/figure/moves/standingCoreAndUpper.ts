@@ -17,7 +17,7 @@ export const STANDING_CORE_AND_UPPER = {
         lean: 10,
         spine: [34, -12, 34],
         head: [-16, 4, -12],
-        rightArm: { onHead: [4, -6.5, 13], elbowOut: 12, wrist: 10, shrug: [0, -1, 0] },
+        rightArm: { onHead: [-4, -1, 13], elbowOut: 14, wrist: 10, shrug: [0, -1, 0] },
         leftLeg: { floor: [24, 48, 1], heel: 36, kneeOut: -14 },
       },
     ],
@@ -42,7 +42,7 @@ export const STANDING_CORE_AND_UPPER = {
     ],
     loop: 1.2,
     poster: 0.75,
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
   standing_w_squeeze: {
     camera: [82, 7],
@@ -58,7 +58,7 @@ export const STANDING_CORE_AND_UPPER = {
     ],
     loop: 3.3,
     poster: 1.5,
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
   overhead_arm_press: {
     camera: [84, 7],
@@ -74,6 +74,6 @@ export const STANDING_CORE_AND_UPPER = {
     ],
     loop: 2.8,
     poster: 1.4,
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
 } satisfies Animations;

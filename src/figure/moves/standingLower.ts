@@ -47,7 +47,7 @@ export const STANDING_LOWER = {
   },
   reverse_lunge: {
     camera: [16, 7],
-    start: [STANDING, { arms: HAND_ON_HIP, legs: { toesOut: 2 } }],
+    start: [STANDING, { arms: PALMS_TOGETHER, legs: { toesOut: 2 } }],
     keys: [
       { at: 0.85, stand: [-26, 3, 0], lean: 6, head: [-4, 0, 0], leftLeg: { floor: [-84, 0, 9], heel: 48 } },
       { at: 1.65, hold: 0.2, pelvis: [-34, 53, 0], leftLeg: { heel: 76 } },
@@ -99,11 +99,12 @@ export const STANDING_LOWER = {
     poster: 1.7,
   },
   calf_raise: {
-    camera: [23, 6],
+    camera: [12, 6],
     start: [STANDING, { arms: HAND_ON_HIP, legs: { toesOut: 3 } }],
     keys: [{ at: 0.8, hold: 0.6, stand: [12, 0, 0], legs: { heel: 48 } }],
     loop: 3.1,
     poster: 1.2,
+    watchCloseUp: 'kneesDown',
   },
   standing_side_leg_raise: {
     camera: [88, 7],

@@ -31,7 +31,7 @@ export const STANDING_STRETCHES = {
     ],
     loop: 3.2,
     poster: 1.6,
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
   neck_side_stretch: {
     camera: [88, 7],
@@ -48,7 +48,7 @@ export const STANDING_STRETCHES = {
     loop: 'hold',
     poster: 2.2,
     mood: 'calm',
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
   standing_side_bend: {
     camera: [90, 7],
@@ -68,7 +68,7 @@ export const STANDING_STRETCHES = {
     loop: 'hold',
     poster: 3,
     order: ['body', 'rightLeg', 'leftLeg', 'rightArm', 'leftArm', 'head'],
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
   chest_opener: {
     camera: [22, 7],
@@ -87,30 +87,31 @@ export const STANDING_STRETCHES = {
     loop: 'hold',
     poster: 2.8,
     mood: 'calm',
-    hipsUp: true,
+    watchCloseUp: 'hipsUp',
   },
-  // The stretched arm stays below the other sleeve, which is drawn over it with the hugging forearm.
+  // The stretched arm is level before the other comes up from under it and takes it in the elbow's crook.
   cross_body_shoulder_stretch: {
     camera: [90, 9],
     start: [STANDING],
     keys: [
-      { at: 0.35, via: true, leftArm: { aim: [24, 20, 12] } },
+      { at: 0.45, via: true, leftArm: { aim: [42, 14, 12] } },
       {
         at: 1.3,
-        leftArm: { aim: [63, -54, 6], elbowOut: 80, palm: -75, curl: 0.05, shrug: [3, 0, 0] },
-        rightArm: { aim: [20, 30, 66], elbowOut: 0, palm: -30, curl: 0.5 },
+        leftArm: { aim: [84, -50, 6], elbowOut: 80, palm: -75, curl: 0.05, shrug: [6, 0, 0] },
+        rightArm: { aim: [24, 30, 50], elbowOut: 0, palm: -30, curl: 0.5 },
       },
+      { at: 2, via: true, rightArm: { aim: [47, 14, 92] } },
       {
         at: 2.6,
         head: [0, 0, 14],
-        leftArm: { aim: [73, -68, 6], shrug: [5, -1.5, -1] },
-        rightArm: { aim: [40, -6, 122], elbowOut: 4, shrug: [0, 1, 0], palm: -60, curl: 0.9 },
+        leftArm: { aim: [87, -63, 6], shrug: [7.5, -1, -1] },
+        rightArm: { aim: [55, 8, 116], elbowOut: 4, shrug: [3.5, 0, 0], palm: -60, curl: 0.9 },
       },
     ],
     loop: 'hold',
     poster: 2.6,
-    order: ['body', 'rightLeg', 'leftLeg', 'head', 'leftArm', 'rightArm'],
-    hipsUp: true,
+    order: ['body', 'rightLeg', 'leftLeg', 'head', 'rightArm', 'leftArm', 'rightForearm'],
+    watchCloseUp: 'hipsUp',
   },
   standing_calf_stretch: {
     camera: [12, 7],
@@ -121,7 +122,7 @@ export const STANDING_STRETCHES = {
         stand: [-18, 0, 0],
         lean: 10,
         head: [-6, 0, 0],
-        arms: { aim: [16, 20, 34] },
+        arms: { aim: [26, 30, 44], elbowOut: 50, shrug: [2, 0, 0] },
         leftLeg: { floor: [-62, 0, 9], heel: 26 },
       },
       {
@@ -130,8 +131,8 @@ export const STANDING_STRETCHES = {
         lean: 30,
         spine: [-4, 0, 0],
         head: [-12, 0, 0],
-        arms: { palm: 80, wrist: -30, elbowOut: 25, curl: 0.1 },
-        leftArm: { onOtherLeg: [10.5, 22.5, 7], elbowOut: 60 },
+        arms: { palm: 80, wrist: -30, elbowOut: 35, curl: 0.1 },
+        leftArm: { onOtherLeg: [11.5, 24, 8], elbowOut: 95, shrug: [4, 0, 0] },
         rightArm: { onLeg: [10.5, 23, 3] },
         leftLeg: { heel: 0 },
       },

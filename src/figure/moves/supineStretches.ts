@@ -75,7 +75,7 @@ export const SUPINE_STRETCHES = {
         leftLeg: { pin: [-19, 41, -8], kneeOut: 85 },
         rightLeg: { aim: [106, 0, 108] },
         arms: { elbowOut: 30, palm: 0, wrist: 50, curl: 0.3 },
-        leftArm: { onOtherLeg: [-2, 16, 10] },
+        leftArm: { onOtherLeg: [-2, 18, 10], elbowOut: 65 },
         rightArm: { onLeg: [-2, 18, 10] },
       },
     ],
@@ -107,7 +107,9 @@ export const SUPINE_STRETCHES = {
     ],
     loop: 'hold',
     poster: 3.4,
-    order: ['rightArm', 'body', 'head', 'leftArm', 'leftLeg', 'rightLeg'],
+    order: ['rightArm', 'body', 'head', 'leftArm', 'rightLeg', 'leftLeg'],
+    // As her knees point at the viewer, the far leg becomes the top one.
+    reorder: { at: 2.3, order: ['rightArm', 'body', 'head', 'leftArm', 'leftLeg', 'rightLeg'] },
     mood: 'calm',
   },
 } satisfies Animations;
