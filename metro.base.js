@@ -5,6 +5,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 module.exports = function metroConfig(projectRoot) {
   const config = getDefaultConfig(projectRoot);
   config.watchFolders = [__dirname];
+  // On two cores Metro would use only one.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   config.resolver.assetExts.push('wasm');
   // A module is evaluated when it is first used, so a launch pays only for its first screen.
   config.transformer.getTransformOptions = async () => ({
