@@ -19,6 +19,8 @@ export type HealthWriter = {
   /** Reads how access stands, without asking. If it is granted, what is owed gets written. */
   refreshAccess: () => Promise<HealthAccess>;
   requestAccess: () => Promise<HealthAccess>;
+  /** Asks if it never has, and otherwise retries what is owed. */
+  askOnce: () => Promise<void>;
 };
 
 function entryOf({ id, courseId, result }: WriteHealth): HealthEntry {
@@ -71,9 +73,12 @@ export function createHealthWriter({ health, clock }: Ports, report: (input: Inp
     });
   }
 
-  return {
-    write,
-    refreshAccess: () => learnAccess(health.getAccess()),
-    requestAccess: () => learnAccess(health.requestAccess()),
-  };
+  const refreshAccess = (): Promise<HealthAccess> => learnAccess(health.getAccess());
+  const requestAccess = (): Promise<HealthAccess> => learnAccess(health.requestAccess());
+
+  async function askOnce(): Promise<void> {
+    if ((await refreshAccess()) === 'notAsked') await requestAccess();
+  }
+
+  return { write, refreshAccess, requestAccess, askOnce };
 }

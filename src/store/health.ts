@@ -1,10 +1,7 @@
 import type { Thunk } from './wiring';
 
-/** Asks if it never has, and otherwise retries what is owed. */
 export function askHealthOnce(): Thunk<Promise<void>> {
-  return async (_, __, { runtime }) => {
-    if ((await runtime.health.refreshAccess()) === 'notAsked') await runtime.health.requestAccess();
-  };
+  return (_, __, { runtime }) => runtime.health.askOnce();
 }
 
 /** The system does not prompt again after a refusal, so then its settings are opened. */

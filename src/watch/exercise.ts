@@ -27,7 +27,7 @@ export function createExercise(sensors: Sensors, runtime: Runtime, onAnswered: (
 
   async function ask(): Promise<void> {
     const answer = await sensors.requestAccess().catch(() => false);
-    if ((await runtime.health.refreshAccess()) === 'notAsked') await runtime.health.requestAccess();
+    await runtime.health.askOnce();
     granted = answer;
     onAnswered();
   }
