@@ -34,7 +34,8 @@ test('a swipe deletes a workout after a question, and so does its button', async
   await expect(phone.id('streak')).toHaveText('2');
   await phone.tab('History');
   await phone.press('Previous month');
-  await phone.id('history-row').hover();
+  // The row is drawn before its gesture has loaded.
+  await phone.id('swipeable').hover();
   const { x, y, width } = await phone.id('history-row').boundingBox();
   await page.mouse.move(x + width - 70, y + 20);
   await page.mouse.down();

@@ -20,7 +20,7 @@ export default function SwipeToDelete({
   }
 
   return (
-    <GestureHandlerRootView style={styles.beneath}>
+    <GestureHandlerRootView testID="swipeable" style={styles.beneath}>
       <Swipeable
         ref={swipeable}
         childrenContainerStyle={styles.row}
