@@ -26,8 +26,11 @@ const withWatchManifest: ConfigPlugin = (config) =>
     });
     // Courses are chosen and bought on the phone.
     Manifest.addMetaDataItemToMainApplication(app, 'com.google.android.wearable.standalone', 'false');
+    const activity = Manifest.getMainActivityOrThrow(mod.modResults);
     // In place of the template's white splash screen: the system shows the icon on black.
-    Manifest.getMainActivityOrThrow(mod.modResults).$['android:theme'] = '@style/AppTheme';
+    activity.$['android:theme'] = '@style/AppTheme';
+    // The phone opens the app on a dark watch, where Android would stop it before it could answer.
+    activity.$['android:turnScreenOn'] = 'true';
     return mod;
   });
 
