@@ -24,9 +24,14 @@ export class PlayBillingDouble {
         { offerId: null, token: `${id}/base`, price },
       ];
     },
-    purchase: async (type, id, offerToken, replacedToken) => {
+    purchase: async (type, id, offerToken, replacedId, replacedToken) => {
       this.reachStore();
-      if (offerToken !== (type === 'subs' ? `${id}/base` : null) || (replacedToken && type !== 'subs')) {
+      const replaced = this.purchases.find(({ token }) => token === replacedToken);
+      if (
+        offerToken !== (type === 'subs' ? `${id}/base` : null) ||
+        replacedId !== (replaced?.productIds[0] ?? null) ||
+        (replacedToken && type !== 'subs')
+      ) {
         throw new Error('Google Play answered 5: developer error');
       }
       if (this.purchases.some(({ productIds }) => productIds.includes(id))) {

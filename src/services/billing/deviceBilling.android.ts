@@ -63,6 +63,7 @@ async function purchase(productId: ProductId): Promise<PurchaseOutcome> {
     typeOf(productId),
     storeIdOf(productId),
     offer.token,
+    replaced?.productIds[0] ?? null,
     replaced?.token ?? null,
   );
   if (result.status === 'cancelled') return { status: 'cancelled' };
