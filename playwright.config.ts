@@ -6,6 +6,10 @@ import { chromiumOptions } from './tools/chromium';
 const PORT = '8181';
 const baseURL = `http://localhost:${PORT}`;
 
+// It is always about noon in the browser, so that no test runs over midnight. These zones count westwards.
+const hoursPastNoon = new Date().getUTCHours() - 12;
+const timezoneId = `Etc/GMT${hoursPastNoon < 0 ? '' : '+'}${hoursPastNoon}`;
+
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
@@ -16,6 +20,7 @@ export default defineConfig({
   use: {
     baseURL,
     locale: 'en-GB',
+    timezoneId,
     // The coach then moves only in a workout, which leaves the CPU to the tests.
     contextOptions: { reducedMotion: 'reduce' },
     viewport: { width: 1200, height: 900 },

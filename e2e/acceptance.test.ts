@@ -106,14 +106,11 @@ test('6. Streak', async ({ phone, panel }) => {
   await expect(phone.id('streak')).toHaveText('3');
 });
 
-test('7. Short session', async ({ phone, panel }) => {
+test('7. Short session', async ({ phone }) => {
   await startFreeCourse(phone);
-  await panel.choose('Speed', '10×');
-  // At this speed only a tap from inside the page is quick enough. Move 2 comes up at 40 s.
-  await phone.button('End').evaluate((end) => {
-    const progress = document.querySelector('[data-testid=move-progress]');
-    new MutationObserver(() => end.click()).observe(progress, { characterData: true, subtree: true });
-  });
+  // Move 2 comes up at 40 s.
+  await expect(phone.id('move-progress')).toHaveText('2/11', { timeout: 60_000 });
+  await phone.press('End');
   await phone.press('Save partial');
   await expect(phone.id('summary-duration')).toHaveText(/^0:4\d$/);
   await phone.press('Done');

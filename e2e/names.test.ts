@@ -1,6 +1,5 @@
 import { expect } from '@playwright/test';
 
-import { createWorld, SHORT_COURSE } from '../dev/simulation/world';
 import { MOVES } from '../src/data/moves';
 import { MOVE_IDS } from '../src/domain/moveId';
 import { i18n } from '../src/localization/i18n';
@@ -8,22 +7,11 @@ import { WATCH_TEXT } from '../src/localization/watchText';
 
 import { test } from './devPage';
 import { doubleText, layoutFaults } from './layout';
+import { plantWorkoutOnWatch } from './sabotage';
 
-/** The storage of a watch that is paused at the start of a workout of these moves. */
-async function watchAboutToDo(moveIds) {
-  const { watch } = createWorld();
-  const steps = moveIds.flatMap((moveId) =>
-    ['rest', 'work'].map((kind) => ({
-      kind,
-      moveId,
-      seconds: 1,
-      side: MOVES[moveId].sided ? 'left' : undefined,
-    })),
-  );
-  watch.faults.wallOffsetMs = Date.now() - watch.wallMs();
-  await watch.launch();
-  await watch.start('watch', { ...SHORT_COURSE, steps });
-  return Object.fromEntries(watch.disk);
+function briefStepsOf(moveId) {
+  const side = MOVES[moveId].sided ? 'left' : undefined;
+  return ['rest', 'work'].map((kind) => ({ kind, moveId, seconds: 1, side }));
 }
 
 /** Notes each text that the round face shows, and those that touch its ring or push the buttons off it. */
@@ -59,11 +47,7 @@ for (const language of ['en', 'ja', 'zh'] as const) {
   }) => {
     const [phoneBody, watchBody] = [phone, watch].map((app) => app.frame.locator('body'));
     await page.addStyleTag({ content: '#phone { width: 320px; height: 568px }' });
-    await watchBody.evaluate(
-      (_, files) => void Object.assign(localStorage, files),
-      await watchAboutToDo(longestFirst),
-    );
-    await panel.press('Kill watch app');
+    await plantWorkoutOnWatch(page, watch, longestFirst.flatMap(briefStepsOf));
     await panel.choose('Language', t('settings.languageName'));
 
     await phone.button(t('player.resume')).waitFor();

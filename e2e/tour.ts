@@ -5,6 +5,7 @@ import { i18n } from '../src/localization/i18n';
 import { WATCH_TEXT } from '../src/localization/watchText';
 
 import { type App, appIn, panelOf } from './devPage';
+import { plantAtLaunch } from './sabotage';
 
 type Setting = { language: Language; width: number; height: number; face: 'Round' | 'Rectangular' };
 export type Stop = { name: string; device: 'Phone' | 'Watch'; app: App };
@@ -62,7 +63,7 @@ export async function tour(
   await phone.press(t('common.close'));
   await stop('course-locked', phone, phone.button(t('course.unlock')));
 
-  await phone.frame.locator('body').evaluate(() => localStorage.setItem('onemat/usage', 'cut o'));
+  await plantAtLaunch(page, phone, { 'onemat/usage': 'cut o' });
   await panel.press('Add sample history');
   await stop('trouble', phone, phone.text(t('troubles.dataSetAside')));
   await phone.press(t('common.ok'));

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { countdownsOf, expectOneRowAndOneEntry, playToSummary, startFreeCourse, test } from './devPage';
+import { loseEveryMessage } from './sabotage';
 
 test('the watch, killed mid-move, resumes within a second', async ({ page, phone, watch, panel }) => {
   await startFreeCourse(phone, 'watch');
@@ -123,14 +124,8 @@ test('Start on watch follows the link, with its reason', async ({ phone, panel }
   await expect(phone.button('Start on watch')).toBeEnabled();
 });
 
-test('a watch that does not answer leaves the choices, and no empty workout', async ({
-  page,
-  phone,
-  panel,
-}) => {
-  // The flaky link then loses every message.
-  await page.evaluate(() => (Math.random = () => 0));
-  await panel.set('Flaky link', true);
+test('a watch that does not answer leaves the choices, and no empty workout', async ({ page, phone }) => {
+  await loseEveryMessage(page);
   await phone.id('suggestion').click();
   await phone.press('Start on watch');
   await expect(phone.frame.getByRole('dialog').getByRole('button')).toHaveText([
