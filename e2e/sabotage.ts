@@ -35,7 +35,7 @@ export async function loseEveryMessage(page: Page) {
 /** Makes the Player throw as it looks up the next move, until the returned function is called. */
 export async function breakThePlayer(phone: App) {
   const body = phone.frame.locator('body');
-  await body.evaluate((message) => {
+  await body.evaluate((_, message) => {
     const { findIndex } = Array.prototype;
     const breakOnSteps = function (...args) {
       if (window.isBroken && this[0]?.moveId) throw new RangeError(message);
