@@ -13,14 +13,14 @@ const ON_GUARD: Pose = {
 };
 const PUNCH: Partial<ArmPose> = { aim: [90, 32, 20], elbowOut: 30, palm: 40, shrug: [3, 0.5, 0] };
 
-const ARMS_LOOSE: Partial<ArmPose> = { ...ARM_AT_SIDE, aim: [14, 70, 14] };
+const ARMS_READY: Partial<ArmPose> = { ...ARM_AT_SIDE, aim: [22, 30, 116], palm: 0, curl: 0.8 };
 // A wide stance takes her knees outside her arms and leaves room for her chest between them.
 const FEET_WIDE = { floor: [0, 0, 23], toesOut: 18 } as const;
 const CROUCH: Pose = {
-  pelvis: [-10, 46, 0],
+  pelvis: [-3, 38, 0],
   prop: [43, WRIST_HEIGHT, STRAIGHT_ARM],
-  spine: [36, 0, 0],
-  tuck: 29,
+  spine: [18, 0, 0],
+  tuck: 24,
   head: [-25, 0, 0],
   arms: { floor: [43, 0, 13], spread: 0.5 },
   legs: { ...FEET_WIDE, heel: 32, kneeOut: 36 },
@@ -30,7 +30,7 @@ const BENDING: Pose = {
   lean: 42,
   spine: [16, 0, 0],
   head: [-20, 0, 0],
-  arms: { aim: [84, 2, 8], palm: 85, wrist: -60 },
+  arms: { aim: [84, 2, 8], palm: 85, wrist: -60, curl: 0.1 },
   legs: { heel: 0, kneeOut: 18 },
 };
 const STEPPED_BACK = { floor: [-89, 0, 10], heel: 74, toesOut: 0, kneeOut: 0 } as const;
@@ -218,59 +218,61 @@ export const CARDIO = {
     poster: 0,
   },
   squat_jump: {
-    camera: [24, 7],
+    camera: [22, 3],
     start: [
       STANDING,
       {
         stand: [1, 1, 0],
-        arms: { aim: [10, 60, 24], curl: 0.3 },
+        arms: { aim: [10, 60, 24], palm: 0 },
         legs: { floor: [0, 0, 15], toesOut: 12, kneeOut: 12 },
       },
     ],
     keys: [
+      { at: 0.25, via: true, arms: { aim: [18, 125, 20] } },
       {
         at: 0.75,
-        stand: [-18, 31, 0],
-        lean: 40,
+        stand: [-17, 31, 0],
+        lean: 44,
         spine: [-8, 0, 0],
-        head: [-22, 0, 0],
-        arms: { aim: [66, 12, 104], elbowOut: 10, palm: 0, curl: 0.8 },
+        head: [-24, 0, 0],
+        arms: { aim: [40, 155, 14], elbowOut: 0 },
       },
+      { at: 0.9, via: true, arms: { aim: [24, 80, 24] } },
       {
         at: 1.05,
         stand: [8, 0, 0],
         lean: 8,
         head: [-4, 0, 0],
-        arms: { aim: [36, 150, 12] },
+        arms: { aim: [62, 14, 48] },
         legs: { heel: 42 },
       },
       { at: 1.12, via: true, legs: { floor: [0, 12, 15] } },
-      { at: 1.28, lean: 5, arms: { aim: [46, 158, 8] }, legs: { floor: [0, 23, 15], heel: 52 } },
-      { at: 1.44, via: true, legs: { floor: [0, 12, 15] } },
+      { at: 1.28, lean: 4, arms: { aim: [94, 10, 50] }, legs: { floor: [0, 23, 15], heel: 48 } },
+      { at: 1.41, stand: [0, 6, 0], lean: 15, legs: { floor: [0, 13.5, 15], heel: 36 } },
       {
         at: 1.51,
-        stand: [5, 2, 0],
-        lean: 10,
-        arms: { aim: [20, 125, 30] },
-        legs: { floor: [0, 0, 15], heel: 32 },
+        stand: [-3, 8, 0],
+        lean: 20,
+        arms: { aim: [84, 10, 56] },
+        legs: { floor: [0, 0, 15], heel: 26 },
       },
       { at: 1.65, via: true, legs: { heel: 0 } },
       {
-        at: 1.9,
+        at: 1.85,
         stand: [-16, 23, 0],
         lean: 34,
         head: [-20, 0, 0],
-        arms: { aim: [56, 14, 100] },
+        arms: { aim: [60, 12, 76] },
         legs: { heel: 0 },
       },
     ],
     loop: 2.7,
-    // Just before the top: a still sizes its mat from what is near the floor.
-    poster: 1.12,
+    // In the air with soft knees. No higher: a still sizes its mat from what is near the floor.
+    poster: 1.41,
   },
   step_back_burpee: {
-    camera: [14, 7],
-    start: [STANDING, { arms: ARMS_LOOSE, legs: { ...FEET_WIDE, kneeOut: 18 } }],
+    camera: [13, 3],
+    start: [STANDING, { arms: ARMS_READY, legs: { ...FEET_WIDE, kneeOut: 18 } }],
     keys: [
       { at: 0.8, ...BENDING },
       { at: 1.3, ...CROUCH },
@@ -291,9 +293,11 @@ export const CARDIO = {
       { at: 4.15, ...HIPS_BACK },
       { at: 4.5, ...CROUCH },
       { at: 5, ...BENDING },
-      { at: 5.8, stand: [2, 0, 0], lean: 0, spine: [-4, 0, 0], tuck: 0, head: [-2, 0, 0], arms: ARMS_LOOSE },
+      { at: 5.8, stand: [2, 0, 0], lean: 0, spine: [-4, 0, 0], tuck: 0, head: [-2, 0, 0], arms: ARMS_READY },
     ],
     loop: 6.2,
-    poster: 2,
+    poster: 1.3,
+    // Her arms go between her knees, so she stands with them bent, clear of the near thigh.
+    order: ['rightLeg', 'rightArm', 'body', 'head', 'leftArm', 'leftLeg'],
   },
 } satisfies Animations;

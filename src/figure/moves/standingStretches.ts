@@ -3,8 +3,9 @@ import type { Animations } from '../motion/animation';
 import { HAND_ON_HIP, STANDING } from './postures';
 
 export const STANDING_STRETCHES = {
+  // From the front a roll is only a shrug. Half turned, her loose elbows trace the circle.
   shoulder_rolls: {
-    camera: [64, 7],
+    camera: [42, 7],
     start: [STANDING, { arms: { aim: [10, 100, 10], shrug: [0, -2.5, 0] } }],
     keys: [
       {
@@ -12,25 +13,25 @@ export const STANDING_STRETCHES = {
         lean: -4,
         spine: [14, 0, 0],
         head: [-4, 0, 0],
-        arms: { shrug: [7, 2.5, -1.5], aim: [24, 50, 34], elbowOut: 30 },
+        arms: { shrug: [7, 2.5, -1.5], aim: [20, 45, 42], elbowOut: 25, wrist: 8 },
       },
       {
         at: 1.6,
         lean: 0,
         spine: [0, 0, 0],
         head: [-3, 0, 0],
-        arms: { shrug: [0, 8, 0.5], aim: [24, 118, 50], elbowOut: 36, wrist: 8 },
+        arms: { shrug: [0, 8.5, 0.5], aim: [28, 135, 68], elbowOut: 30, wrist: 14 },
       },
       {
         at: 2.4,
         lean: 5,
         spine: [-14, 0, 0],
         head: [2, 0, 0],
-        arms: { shrug: [-7, 3, 1], aim: [32, 142, 46], elbowOut: 26, wrist: 0 },
+        arms: { shrug: [-7, 3, 1], aim: [42, 160, 60], elbowOut: 20, wrist: 6 },
       },
     ],
     loop: 3.2,
-    poster: 1.6,
+    poster: 2.1,
     watchCloseUp: 'hipsUp',
   },
   neck_side_stretch: {

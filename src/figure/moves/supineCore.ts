@@ -12,19 +12,21 @@ const HAND_BEHIND_HEAD: Partial<ArmPose> = {
 };
 
 export const SUPINE_CORE = {
+  // A level camera, and arms crossed out of the way, show the gap under her lower back as it closes.
   pelvic_tilt: {
-    camera: [0, 11],
+    camera: [4, 0],
     start: [
       SUPINE,
       {
         shoulders: [-43, 10.2, 0],
         lean: -91,
-        tuck: -25,
-        belly: 0.8,
-        arms: { floor: [-15, 0, 55.9], elbowOut: 25, fingersOut: 45 },
+        tuck: -29,
+        belly: 0.4,
+        arms: { aim: [62, -12, 128], elbowOut: 55, wrist: 30 },
+        rightArm: { aim: [48, -12, 120] },
       },
     ],
-    keys: [{ at: 0.5 }, { at: 1.8, hold: 1.2, lean: -93, head: [7, 0, 0], tuck: 18, belly: -1.2 }],
+    keys: [{ at: 0.5 }, { at: 1.8, hold: 1.2, lean: -93.5, head: [7, 0, 0], tuck: 20, belly: -1.2 }],
     loop: 4.4,
     poster: 0.2,
   },

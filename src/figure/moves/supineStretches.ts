@@ -63,8 +63,9 @@ export const SUPINE_STRETCHES = {
     poster: 2.9,
     mood: 'calm',
   },
+  // Seen from low down and with her hands low on the thigh, the triangle of the 4 stays open.
   figure_four_stretch: {
-    camera: [-32, 20],
+    camera: [-38, 8],
     start: [SUPINE],
     keys: [
       { at: 0.8, leftLeg: { pin: [34, 44, 8], kneeOut: 20, point: 10 } },
@@ -72,11 +73,11 @@ export const SUPINE_STRETCHES = {
       { at: 2.6, via: true, leftLeg: { pin: [-6, 46, -8] } },
       {
         at: 3.4,
-        leftLeg: { pin: [-19, 41, -8], kneeOut: 85 },
-        rightLeg: { aim: [106, 0, 108] },
+        leftLeg: { pin: [-16, 44, -9], kneeOut: 85 },
+        rightLeg: { aim: [101, 2, 112], point: 20 },
         arms: { elbowOut: 30, palm: 0, wrist: 50, curl: 0.3 },
-        leftArm: { onOtherLeg: [-2, 18, 10], elbowOut: 65 },
-        rightArm: { onLeg: [-2, 18, 10] },
+        leftArm: { onOtherLeg: [2, 14, 9], elbowOut: 90, wrist: -10 },
+        rightArm: { onLeg: [-2, 14, 10] },
       },
     ],
     loop: 'hold',
