@@ -144,6 +144,21 @@ describe('the workout session', () => {
     expect(phone.screen().workout).toMatchObject({ ...LEADS, heartRate: 112 });
   });
 
+  it.each(['fails', 'hangs'] as const)(
+    'measures once the wrist is raised, when the prompt %s in the background',
+    async (mishap) => {
+      const { phone, apple, seconds } = await launchPair();
+      apple.mishandles.requestAccess = mishap;
+      await phone.start('watch');
+      await seconds(10);
+      expect(apple.daemon.session).toMatchObject({ state: 'running', isCollecting: false });
+      apple.mishandles = {};
+      await apple.raiseWrist();
+      await seconds(10);
+      expect(phone.screen().workout).toMatchObject({ ...LEADS, heartRate: 112 });
+    },
+  );
+
   it('is not taken back from another app until the user returns', async () => {
     const { apple, seconds } = await leadingFor(10);
     await apple.raiseWrist();

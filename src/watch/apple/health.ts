@@ -1,4 +1,4 @@
-import type { HealthEntry } from '@/domain/health';
+import type { HealthAccess, HealthEntry } from '@/domain/health';
 import type { Clock, HealthPort } from '@/runtime/ports';
 import { withTimeout } from '@/runtime/timing';
 
@@ -22,7 +22,28 @@ function isRecordOf(entry: HealthEntry, session: SessionFacts, wallMs: number): 
   );
 }
 
-export function createHealth({ ask }: Host, clock: Clock, session: WorkoutSession): HealthPort {
+/** An app that the phone woke is not on screen, so its prompt may fail or never show. It then asks again in front. */
+function createPrompt({ ask, on }: Host): () => Promise<HealthAccess> {
+  const show = async (): Promise<HealthAccess> => (await ask({ kind: 'requestAccess' }, 'access')).workouts;
+  let isBehind = false;
+  let showAgain: (() => void) | null = null;
+
+  on('wokenByPhone', () => (isBehind = true));
+  on('cameToFront', () => {
+    isBehind = false;
+    showAgain?.();
+  });
+
+  return () => {
+    if (!isBehind) return show();
+    const inFront = new Promise<void>((resolve) => (showAgain = resolve));
+    return Promise.any([show(), inFront.then(show)]).finally(() => (showAgain = null));
+  };
+}
+
+export function createHealth(host: Host, clock: Clock, session: WorkoutSession): HealthPort {
+  const { ask } = host;
+  const prompt = createPrompt(host);
   const written = new Set<string>();
 
   async function saveTotals({ id, version, type, start, end, kcal }: HealthEntry): Promise<void> {
@@ -52,8 +73,7 @@ export function createHealth({ ask }: Host, clock: Clock, session: WorkoutSessio
 
   return {
     getAccess: async () => (await ask({ kind: 'getAccess' }, 'access')).workouts,
-    requestAccess: async () =>
-      (await ask({ kind: 'requestAccess' }, 'access').finally(session.noteAccessAnswered)).workouts,
+    requestAccess: () => prompt().finally(session.noteAccessAnswered),
     // A watch holds only recent samples. The phone sends the weight with the last course.
     getBodyWeightKg: async () => null,
     writeWorkout,
