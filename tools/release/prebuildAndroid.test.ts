@@ -95,6 +95,15 @@ describe('the phone app', () => {
     expect(serviceTypesOf(apps.phone)).toEqual(['mediaPlayback']);
   });
 
+  it("can see the watch maker's app, through which it opens the watch app", () => {
+    const intents = apps.phone.manifests
+      .flatMap((manifest) => manifest.queries ?? [])
+      .flatMap((queries) => queries.intent ?? []);
+    expect(intents.flatMap((intent) => intent.action.map(nameOf))).toContain(
+      'com.google.android.gms.wearable.CAPABILITY_CHANGED',
+    );
+  });
+
   it("meets Health Connect's conditions", () => {
     expect(apps.phone.properties['android.minSdkVersion']).toBe('26');
     expect(apps.phone.application['activity-alias'].map(nameOf)).toEqual(['ViewPermissionUsageActivity']);
@@ -132,6 +141,10 @@ describe('the watch app', () => {
     expect([standalone, properties['android.minSdkVersion']]).toEqual(['false', '30']);
     expect(versionCode).toBe(apps.phone.versionCode + 1);
     expect(apps.phone.own.manifest['uses-feature']).toBeUndefined();
+  });
+
+  it('lights a dark screen when it is opened', () => {
+    expect(Manifest.getMainActivityOrThrow(apps.watch.own).$['android:turnScreenOn']).toBe('true');
   });
 
   it('opens on black and closes with a swipe', async () => {
