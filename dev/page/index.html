@@ -66,6 +66,7 @@
             <option value="pending">Pending</option>
             <option value="fails">Fails</option>
             <option value="hangs">Hangs</option>
+            <option value="offline">Offline</option>
           </select>
           <label for="sink">Usage sink</label>
           <select id="sink">

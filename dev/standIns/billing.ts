@@ -3,7 +3,7 @@ import { DAY_MS } from '@/domain/day';
 import { createSignal } from '@/runtime/signal';
 import type { Billing, Product } from '@/services/billing/billing';
 
-export type StoreMode = 'succeeds' | 'cancels' | 'pending' | 'fails' | 'hangs';
+export type StoreMode = 'succeeds' | 'cancels' | 'pending' | 'fails' | 'hangs' | 'offline';
 export type StoreAccount = { ownership: Ownership | null; awaitingApproval: ProductId | null };
 
 export type BillingStandIn = {
@@ -29,7 +29,7 @@ export function createBillingStandIn(
   let mode: StoreMode = 'succeeds';
 
   async function reachStore(): Promise<void> {
-    if (mode === 'fails') throw new Error('The store is unreachable');
+    if (mode === 'fails' || mode === 'offline') throw new Error('The store is unreachable');
     if (mode === 'hangs') await new Promise(() => undefined);
   }
 
@@ -48,7 +48,10 @@ export function createBillingStandIn(
 
   return {
     billing: {
-      getProducts: async () => PRODUCTS,
+      async getProducts() {
+        if (mode === 'offline') await reachStore();
+        return PRODUCTS;
+      },
       async purchase(productId) {
         await reachStore();
         if (mode === 'cancels') return { status: 'cancelled' };
