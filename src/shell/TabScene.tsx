@@ -2,11 +2,17 @@ import { useIsFocused } from 'expo-router';
 import { type PropsWithChildren, type ReactElement, useDeferredValue } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
+import { InViewContext } from '@/store/hooks';
+
 export function TabScene({ children }: PropsWithChildren): ReactElement {
   const isFocused = useIsFocused();
   // A tab that is mounted ahead of time renders in the background, where a tap can interrupt it.
   const isDue = useDeferredValue(true, isFocused);
-  return <View style={[styles.scene, !isFocused && styles.behind]}>{(isFocused || isDue) && children}</View>;
+  return (
+    <View style={[styles.scene, !isFocused && styles.behind]}>
+      <InViewContext value={isFocused}>{(isFocused || isDue) && children}</InViewContext>
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({

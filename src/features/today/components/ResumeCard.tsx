@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import Play from 'lucide-react-native/icons/play';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,9 +19,7 @@ import { SPACE } from '@/theme/metrics';
 export function ResumeCard(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = usePhoneDispatch();
-  const isFocused = useIsFocused();
-  // Under the Player there is no need to redraw every second.
-  const workout = usePhoneSelector(selectWorkout, (a, b) => a === b || !isFocused);
+  const workout = usePhoneSelector(selectWorkout);
   if (!workout) return null;
 
   function resume(): void {
