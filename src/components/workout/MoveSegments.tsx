@@ -1,8 +1,17 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { countMoves, moveFractionAt, moveNumberAt, type Place } from '@/domain/steps';
 import { themedStyles } from '@/theme/usePalette';
+
+const Segment = memo(function Segment({ done }: { done: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.segment}>
+      {done > 0 && <View style={[styles.done, { width: `${done * 100}%` }]} />}
+    </View>
+  );
+});
 
 /** A segment a move, filling as the workout goes. */
 export function MoveSegments({ place, height }: { place: Place; height: number }): ReactElement {
@@ -11,11 +20,7 @@ export function MoveSegments({ place, height }: { place: Place; height: number }
   return (
     <View aria-hidden style={[styles.bar, { height }]}>
       {Array.from({ length: countMoves(place.steps) }, (_, index) => (
-        <View key={index} style={styles.segment}>
-          {movesDone > index && (
-            <View style={[styles.done, { width: `${Math.min(1, movesDone - index) * 100}%` }]} />
-          )}
-        </View>
+        <Segment key={index} done={Math.min(1, Math.max(0, movesDone - index))} />
       ))}
     </View>
   );

@@ -18,8 +18,12 @@ export function PlayerScreen(): ReactElement | null {
 
   useEffect(() => {
     // Setting up the sound takes a moment, so the screen is drawn first.
-    const opening = setTimeout(() => dispatch(playerChanged({ isOpen: true })));
+    let opening: ReturnType<typeof setTimeout> | undefined;
+    const frame = requestAnimationFrame(() => {
+      opening = setTimeout(() => dispatch(playerChanged({ isOpen: true })));
+    });
     return () => {
+      cancelAnimationFrame(frame);
       clearTimeout(opening);
       dispatch(closePlayer());
     };
