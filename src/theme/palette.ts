@@ -1,3 +1,5 @@
+export type Scheme = 'light' | 'dark';
+
 export const LIGHT = {
   background: '#F6F8FA',
   card: '#FFFFFF',

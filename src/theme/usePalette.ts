@@ -1,8 +1,6 @@
 import { createContext, useContext } from 'react';
 
-import { DARK, LIGHT, type Palette } from './palette';
-
-export type Scheme = 'light' | 'dark';
+import { DARK, LIGHT, type Palette, type Scheme } from './palette';
 
 export const SchemeContext = createContext<Scheme>('light');
 

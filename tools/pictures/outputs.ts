@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 
 import { clipOf } from '@/figure/clip';
-import type { Scheme } from '@/figure/drawing/palette';
+import type { Scheme } from '@/theme/palette';
 
 import { aspectOf, type Layout, pictureOf } from './cells';
 import { type Figure, FIGURES, LOOKS } from './figures';

@@ -5,9 +5,10 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { STILLS } from '@/assets/pictures/stills';
 import type { Side } from '@/domain/course';
 import { paintScene } from '@/figure/drawing/paint';
-import { PALETTES, type Scheme } from '@/figure/drawing/palette';
+import { PALETTES } from '@/figure/drawing/palette';
 import type { FigureId } from '@/figure/figureId';
 import { playbackOf } from '@/figure/playback';
+import type { Scheme } from '@/theme/palette';
 
 import type { Draw } from './canvasProps';
 import { SkiaCanvas } from './SkiaCanvas';

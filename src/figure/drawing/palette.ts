@@ -1,4 +1,4 @@
-export type Scheme = 'light' | 'dark';
+import type { Scheme } from '@/theme/palette';
 
 export type Material = 'skin' | 'farSkin' | 'top' | 'farTop' | 'leggings' | 'farLeggings' | 'hair';
 
