@@ -99,7 +99,7 @@ export const phone: typeof english = {
     switch: '换边',
     readyNote: '来到垫子上。',
     restNote: '慢慢呼气。',
-    switchNote: '同样的动作，换另一侧。',
+    switchNote: '动作保持不变。',
     left: '左侧',
     right: '右侧',
     upNext: '下一个动作 · {{count}}秒',

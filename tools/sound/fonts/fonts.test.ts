@@ -12,7 +12,7 @@ describe.each(LANGUAGES)('the %s fonts', (language) => {
     const missing = (characters) =>
       characters.filter((one) => !font.hasGlyphForCodePoint(one.codePointAt(0)));
 
-    it('draws every string, date and the name of its language', async () => {
+    it('draws every string of its language', async () => {
       const lacking = missing(await requiredCharacters(language)).join('');
       expect(lacking, 'Run `npm run fonts --prefix tools/sound`').toBe('');
     });
