@@ -13,7 +13,7 @@ export function doubleText() {
   }
 }
 
-/** Text that leaves the screen or its button, and controls too low for a thumb. Runs inside the app's frame. */
+/** Text that leaves the screen or its button, and controls too small for a thumb. Runs inside the app's frame. */
 export function layoutFaults() {
   const faults: string[] = [];
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
@@ -32,8 +32,8 @@ export function layoutFaults() {
   for (const control of document.querySelectorAll<HTMLElement>(
     'button, [role=tab], [role=radio], [role=switch]',
   )) {
-    if (control.offsetHeight > 0 && control.offsetHeight < 44)
-      faults.push(`"${control.ariaLabel ?? control.textContent}" is under 44 high`);
+    if (control.offsetHeight > 0 && Math.min(control.offsetWidth, control.offsetHeight) < 44)
+      faults.push(`"${control.ariaLabel ?? control.textContent}" is under 44 across`);
   }
   return faults;
 }

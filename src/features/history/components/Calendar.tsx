@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,11 +21,15 @@ import { monthStart, weeksOfMonth } from '../calendar';
 
 type Props = { today: Day; selected: Day; onSelect: (day: Day) => void };
 
+/** On a narrower screen, seven thumb-sized days fit only from edge to edge. */
+const INSET_FROM_WIDTH = 7 * SIZE.target + 2 * (SPACE.lg + SPACE.xs + 1);
+
 export function Calendar({ today, selected, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const trainedDays = usePhoneSelector(selectCountedDays);
   const first = monthStart(selected);
+  const isNarrow = useWindowDimensions().width < INSET_FROM_WIDTH;
 
   /** Lands on today, or else on the month's last workout. */
   function turnPage(months: number): void {
@@ -77,7 +81,7 @@ export function Calendar({ today, selected, onSelect }: Props): ReactElement {
   }
 
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isNarrow && styles.edgeToEdge]}>
       <Inline gap={0}>
         <Text variant="heading" role="heading" aria-level={2} style={styles.month}>
           {formatDay(t, first, 'month')}
@@ -116,6 +120,7 @@ export function Calendar({ today, selected, onSelect }: Props): ReactElement {
 const useStyles = themedStyles((palette) =>
   StyleSheet.create({
     card: { gap: 0, padding: SPACE.xs, paddingBottom: SPACE.sm },
+    edgeToEdge: { borderRadius: 0, marginHorizontal: -SPACE.lg },
     month: { flex: 1, paddingLeft: SPACE.md },
     week: { flexDirection: 'row' },
     weekday: { flex: 1, paddingVertical: SPACE.xs },
