@@ -102,9 +102,10 @@ const useStyles = themedStyles((palette) =>
       borderColor: palette.outline,
       borderRadius: RADIUS.md,
       borderWidth: 1,
+      marginTop: SPACE.xs,
       paddingHorizontal: SPACE.md,
     },
-    lost: { marginTop: SPACE.xs, paddingVertical: SPACE.sm },
+    lost: { paddingVertical: SPACE.sm },
     takeOver: { alignSelf: 'center', borderColor: palette.glassBorder, borderWidth: 1, minWidth: 220 },
   }),
 );
