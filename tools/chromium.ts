@@ -13,6 +13,6 @@ function findChromium(): string {
   return found;
 }
 
-export function chromiumOptions(): LaunchOptions {
-  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] };
+export function chromiumOptions(...flags: string[]): LaunchOptions {
+  return { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic', ...flags] };
 }
