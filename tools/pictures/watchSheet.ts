@@ -18,8 +18,8 @@ type WatchFrames = {
 };
 
 const CELL = { width: 140, wideWidth: 200, height: 108 };
-// Keeps a neighbouring frame from bleeding in when a watch scales the sheet.
-const GUTTER = 1;
+// Keeps a neighbouring frame from bleeding in when a watch draws the sheet at a third of its size.
+const GUTTER = 3;
 // Where each close-up cuts her, in centimetres down the screen from the floor.
 const CUTS = { hipsUp: { bottom: -74 }, kneesDown: { top: -62 } };
 const COLUMNS = 8;
