@@ -23,7 +23,7 @@ export const DEVICE_HEALTH_RIGS: Record<string, (device: Device) => Promise<Heal
       workouts: async () =>
         kit.samples
           .filter(({ activity }) => activity)
-          .map((sample) => ({ ...sample, id: sample.HKSyncIdentifier })),
+          .map((sample) => ({ ...sample, id: sample.HKMetadataKeySyncIdentifier })),
       failWrites: (fail) => (kit.failsWrites = fail),
     };
   },

@@ -1,6 +1,6 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 
-type Sync = { HKSyncIdentifier?: unknown; HKSyncVersion?: unknown };
+type Sync = { HKMetadataKeySyncIdentifier?: unknown; HKMetadataKeySyncVersion?: unknown };
 type Sample = Sync & { type: string; start: number; end: number; kcal?: number; activity?: number };
 type Arguments<Name extends keyof typeof HealthKit> = (typeof HealthKit)[Name] extends (
   ...values: infer Values
@@ -77,9 +77,9 @@ export class HealthKitDouble {
     if (sample.start > sample.end) throw new Error('endDate must not be less than startDate');
     if (!this.answers.get(sample.type)) throw new Error('Not authorized');
     if (this.failsWrites) throw new Error('The health database is inaccessible');
-    const { HKSyncIdentifier: syncId, HKSyncVersion: version } = sample;
-    const earlier = this.samples.find((saved) => syncId && saved.HKSyncIdentifier === syncId);
-    if (earlier && Number(earlier.HKSyncVersion) > Number(version)) return;
+    const { HKMetadataKeySyncIdentifier: syncId, HKMetadataKeySyncVersion: version } = sample;
+    const earlier = this.samples.find((saved) => syncId && saved.HKMetadataKeySyncIdentifier === syncId);
+    if (earlier && Number(earlier.HKMetadataKeySyncVersion) > Number(version)) return;
     this.samples = [...this.samples.filter((saved) => saved !== earlier), sample];
   }
 }

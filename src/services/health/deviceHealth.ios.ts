@@ -46,16 +46,18 @@ async function readWeightKg(): Promise<number | null> {
   return (await getMostRecentQuantitySample(WEIGHT, 'kg'))?.quantity ?? null;
 }
 
+/** The library's types offer `HKSyncIdentifier`, but HealthKit replaces a sample only by these longer keys. */
+function syncKeys(id: string, { version }: HealthEntry): Record<string, string | number> {
+  return { HKMetadataKeySyncIdentifier: id, HKMetadataKeySyncVersion: version };
+}
+
 async function writeWorkout(entry: HealthEntry): Promise<void> {
   if ((await getAccess()) !== 'granted') throw new Error('Health does not allow writing workouts.');
   const start = new Date(entry.start);
   const end = new Date(entry.end);
   // Saved apart, because the library would give an attached sample the workout's own sync id.
   if (entry.kcal > 0 && authorizationStatusFor(ENERGY) === AuthorizationStatus.sharingAuthorized) {
-    await saveQuantitySample(ENERGY, 'kcal', entry.kcal, start, end, {
-      HKSyncIdentifier: `${entry.id}:energy`,
-      HKSyncVersion: entry.version,
-    });
+    await saveQuantitySample(ENERGY, 'kcal', entry.kcal, start, end, syncKeys(`${entry.id}:energy`, entry));
   }
   await saveWorkoutSample(
     ACTIVITIES[entry.type],
@@ -63,7 +65,7 @@ async function writeWorkout(entry: HealthEntry): Promise<void> {
     start,
     end,
     { energyBurned: entry.kcal },
-    { HKSyncIdentifier: entry.id, HKSyncVersion: entry.version },
+    syncKeys(entry.id, entry),
   );
 }
 
