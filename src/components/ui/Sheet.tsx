@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
 
+import { LiveText } from './LiveText';
 import { useSpring } from './motion';
 import { Text } from './Text';
 
@@ -38,7 +39,7 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
               <Text variant="title" size={22} role="heading">
                 {title}
               </Text>
-              {note !== undefined && <Text aria-live="polite">{note}</Text>}
+              {note !== undefined && <LiveText>{note}</LiveText>}
             </View>
             {children}
           </ScrollView>

@@ -5,7 +5,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
-import { Text } from '@/components/ui/Text';
+import { LiveText } from '@/components/ui/LiveText';
 import type { CourseEntry } from '@/data/courses';
 import { canBeReached, type Device } from '@/domain/device';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
@@ -45,9 +45,9 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
         onPress={() => start('watch')}
       />
       {obstacle && (
-        <Text variant="small" centered aria-live="polite">
+        <LiveText variant="small" centered>
           {t(`course.${obstacle}`)}
-        </Text>
+        </LiveText>
       )}
       {waitingFor && (
         <OpenWorkoutSheet onEnded={() => start(waitingFor)} onClose={() => setWaitingFor(null)} />

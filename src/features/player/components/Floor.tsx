@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
+import { useAnnouncement } from '@/components/ui/useAnnouncement';
 import { captionAt } from '@/domain/cues';
 import { stepAt } from '@/domain/steps';
 import type { WorkoutView } from '@/domain/workout/view';
@@ -38,6 +39,7 @@ function Caption({ workout }: Props): ReactElement {
   const caption = captionAt(workout, LINE_LENGTHS[voice])
     .map((line) => (line === `next.${moveId}` ? t(`moves.${moveId}.setup`) : lineText(line, language)))
     .join(kind === 'work' ? t('player.lineSeparator') : ' ');
+  useAnnouncement(unspoken ? caption : null);
   return (
     // Always two lines high, so that the coach does not change size with the caption.
     <Inline
@@ -64,9 +66,10 @@ export function Floor({ workout }: Props): ReactElement {
   const dispatch = usePhoneDispatch();
   const styles = useStyles();
   const { id, role } = workout;
+  useAnnouncement(role === 'linkLost' ? t('player.linkLost') : null);
   if (role === 'linkLost') {
     return (
-      <View role="alert" aria-live="polite" style={[styles.banner, styles.lost]}>
+      <View role="alert" style={[styles.banner, styles.lost]}>
         <Text variant="label" centered maxFontSizeMultiplier={MAX_TEXT_SCALE}>
           {t('player.linkLost')}
         </Text>

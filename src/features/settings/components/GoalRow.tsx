@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Inline } from '@/components/ui/Inline';
+import { LiveText } from '@/components/ui/LiveText';
 import { Row } from '@/components/ui/Row';
-import { Text } from '@/components/ui/Text';
 import { WEEKLY_GOAL_RANGE } from '@/domain/settings';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
 import { settingsChanged } from '@/store/slices';
@@ -32,9 +32,9 @@ export function GoalRow(): ReactElement {
             disabled={days <= WEEKLY_GOAL_RANGE.min}
             onPress={() => setDays(days - 1)}
           />
-          <Text weight="SemiBold" color="text" aria-live="polite">
+          <LiveText weight="SemiBold" color="text">
             {t('common.days', { count: days })}
-          </Text>
+          </LiveText>
           <IconButton
             icon={Plus}
             label={t('settings.moreDays')}

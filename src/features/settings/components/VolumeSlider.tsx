@@ -47,7 +47,7 @@ export function VolumeSlider(): ReactElement {
       />
       <Slider
         {...keyboard}
-        aria-label={t('settings.volume')}
+        accessibilityLabel={t('settings.volume')}
         value={percent}
         minimumValue={0}
         maximumValue={100}
