@@ -230,3 +230,23 @@ test('the watch forgets a workout after a week, but only once the phone has it',
     0, 0, 1,
   ]);
 });
+
+describe.each(['phone', 'watch'])('with a workout running on each device, the %s', (device) => {
+  test.each([
+    ['Pause', (gadget) => gadget.tap('pause')],
+    ['a call', (gadget) => gadget.act({ type: 'interrupt' })],
+  ])('stays on its own after %s, and shows the other when that ends', async (_, stop) => {
+    const [own, other] = device === 'phone' ? [phone, watch] : [watch, phone];
+    link.setInRange(false);
+    await own.start();
+    await other.start();
+    link.setInRange(true);
+    await seconds(10);
+    const { id } = on(own);
+    await stop(own);
+    await seconds(10);
+    expect(on(own)).toMatchObject({ id, role: 'leading', running: false });
+    await own.tap('discard');
+    expect(on(own)).toMatchObject({ id: on(other).id, role: 'mirroring', running: true });
+  });
+});

@@ -3,7 +3,7 @@ import { passTime } from './clock';
 import { deletedMark, isRunBy } from './copy';
 import { type Decision, keepAndAnnounce } from './decision';
 import { noteHealthWrite, payHealthDebt } from './healthDebt';
-import { doRounds, expire, resend, RESEND_MS } from './housekeeping';
+import { doRounds, expire, pinRunningWorkout, resend, RESEND_MS } from './housekeeping';
 import { dropStaleHeartRate, HEART_RATE_LIFE_MS, noteEnergy, noteHeartRate } from './measuring';
 import { displayedRun, isHeardRunning } from './mirror';
 import { adopt, receive } from './receiving';
@@ -63,6 +63,7 @@ export function decide(state: State, input: Input, now: Now): Decision {
   if (input.type === 'heartRate') noteHeartRate(decision, input.bpm, now.timeoutsMs);
   else if (input.type === 'energy') noteEnergy(decision, input.kcal);
   else {
+    pinRunningWorkout(decision);
     passTime(decision, now);
     apply(decision, input);
     expire(decision);

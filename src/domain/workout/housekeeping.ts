@@ -6,10 +6,15 @@ import { end } from './ending';
 import { owesHealth } from './healthDebt';
 import { isHeardRunning } from './mirror';
 import { COUNTED_SEC, makeResult } from './result';
-import { allHeld, openCopies } from './state';
+import { allHeld, openCopies, runningHere } from './state';
 
 export const RESEND_MS = 5000;
 const WATCH_MEMORY_MS = 7 * DAY_MS;
+
+export function pinRunningWorkout({ state }: Decision): void {
+  const running = runningHere(state);
+  if (running) state.pinnedId = openCopies(state).length > 1 ? running.id : null;
+}
 
 export function expire(decision: Decision): void {
   const { state } = decision;

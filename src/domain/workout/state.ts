@@ -39,6 +39,8 @@ export type State = Preferences & {
   closed: Readonly<Record<string, Held>>;
   /** False on a phone whose Player is not in view. Nobody would hear it, and it may be suspended at any moment. */
   canLead: boolean;
+  /** The workout that ran here beside another open one. Pausing it must not swap it for the other. */
+  pinnedId: string | null;
   reach: Reach;
   resentAtMs: number;
   heard: Readonly<Record<string, Heard>>;
@@ -91,6 +93,7 @@ export function initialState(device: Device, now: Now): State {
     open: {},
     closed: {},
     canLead: true,
+    pinnedId: null,
     reach: 'outOfReach',
     resentAtMs: now.timeoutsMs,
     heard: {},
@@ -121,10 +124,11 @@ export function runningHere(state: State): OpenCopy | undefined {
   return openCopies(state).find((copy) => isRunBy(state.device, copy));
 }
 
-/** The one workout on screen: the one this device runs, else a running one, else the last used. */
+/** The one workout on screen: the one this device runs or has pinned, else a running one, else the last used. */
 export function shownCopy(state: State): OpenCopy | undefined {
-  const urgency = (copy: OpenCopy): number =>
-    Number(isRunBy(state.device, copy)) + Number(copy.run.state === 'running');
+  const ownId = runningHere(state)?.id ?? state.pinnedId;
+  const urgency = ({ id, run }: OpenCopy): number =>
+    id === ownId && run.leader === state.device ? 2 : Number(run.state === 'running');
   return openCopies(state)
     .filter(hasBegun)
     .sort((a, b) => urgency(b) - urgency(a) || b.run.usedAt - a.run.usedAt || (a.id < b.id ? 1 : -1))[0];
