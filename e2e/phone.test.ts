@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { startFreeCourse } from './devPage';
+import { playToSummary, startFreeCourse } from './devPage';
 import { test } from './ears';
 import { breakThePlayer } from './sabotage';
 
@@ -28,6 +28,24 @@ test('a clip that never loads shows as a banner and stops nothing', async ({ pag
   await phone.press('Skip');
   await expect(phone.id('move-name')).toHaveText('Shoulder rolls');
   await expect(phone.id('voice-banner')).toBeHidden();
+});
+
+test('a first workout that ends behind the lock screen asks for Health when the user returns', async ({
+  phone,
+  panel,
+}) => {
+  const become = (state: DocumentVisibilityState) =>
+    phone.frame.locator('body').evaluate((_, value) => {
+      Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+  await startFreeCourse(phone);
+  await become('hidden');
+  await playToSummary(phone, panel);
+  await expect(panel.usageEvents.first()).toHaveText('workout_completed × 1');
+  await expect(panel.healthEntries).toHaveCount(0);
+  await become('visible');
+  await expect(phone.text('Saved to Health')).toBeVisible();
 });
 
 test('a swipe deletes a workout after a question, and so does its button', async ({ page, phone, panel }) => {

@@ -9,3 +9,6 @@ export type Vibration = 'work' | 'switch' | 'rest' | 'finish';
 export function canBeReached(reach: Reach): reach is 'reachable' | 'asleep' {
   return reach === 'reachable' || reach === 'asleep';
 }
+
+/** A tap this soon after another is taken for the second of a double tap. */
+export const DOUBLE_TAP_MS = 400;

@@ -1,14 +1,15 @@
+import { DOUBLE_TAP_MS } from '@/domain/device';
 import type { Timer } from '@/runtime/ports';
 import { createAlarm } from '@/runtime/timing';
 
 import type { WatchAction } from './watchView';
 
-const DOUBLE_TAP_MS = 400;
-
 /** What the second tap of a double tap would hit on the next screen, where that would do harm. */
 const BENEATH: Partial<Record<WatchAction, WatchAction>> = {
   done: 'start',
   discard: 'start',
+  end: 'keepForLater',
+  skip: 'done',
   start: 'skip',
   resume: 'skip',
   takeOver: 'skip',

@@ -72,7 +72,7 @@ test('after a kill it opens paused, with the next move in view, and Resume measu
 
 test('End offers the three choices, and Keep for later holds no exercise session', async () => {
   await press('start', 12);
-  await press('end');
+  await press('end', 1);
   expect(screen().choices.map(({ label }) => label)).toEqual(['Save partial', 'Keep for later', 'Discard']);
   expect(sensors.pause).toHaveBeenCalledOnce();
   await press('keepForLater');
@@ -132,6 +132,17 @@ test('a double tap neither skips a move nor starts a workout', async () => {
   await press('discard', 0.2);
   await press('start', 1);
   expect(screen().kind).toBe('idle');
+});
+
+test('a double tap neither answers End nor closes the summary', async () => {
+  await press('start', 475);
+  await press('end', 0.2);
+  await press('keepForLater', 1);
+  expect(screen().kind).toBe('end');
+  await press('back', 1);
+  await press('skip', 0.2);
+  await press('done', 1);
+  expect(screen().kind).toBe('summary');
 });
 
 test.each([

@@ -76,7 +76,7 @@ export function pausedScreen(text: WatchText, workout: WorkoutView): ScreenOf<'p
 }
 
 export function endScreen(text: WatchText, { pendingTap }: WorkoutView): ScreenOf<'end'> {
-  // Keep for later lands where End was, so a double tap loses nothing.
+  // Keep for later lands where End was, so even a slow double tap loses nothing.
   const choices: WatchAction[] = ['savePartial', 'keepForLater', 'discard'];
   return {
     kind: 'end',

@@ -1,4 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useIsFocused } from 'expo-router';
+import { type PropsWithChildren, type ReactElement, useEffect, useLayoutEffect } from 'react';
 import { Animated, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,6 +9,7 @@ import { themedStyles } from '@/theme/usePalette';
 import { LiveText } from './LiveText';
 import { useSpring } from './motion';
 import { Text } from './Text';
+import { sheetClosings, useDoubleTapGuard } from './useDoubleTapGuard';
 
 type Props = PropsWithChildren<{ title: string; note?: string; onClose: () => void }>;
 
@@ -19,6 +21,14 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   // The Modal's own animation is left off: iOS refuses to present one while another is still leaving.
   const translateY = useSpring(0, RISE);
+  const guard = useDoubleTapGuard();
+  const isFocused = useIsFocused();
+
+  useLayoutEffect(() => () => sheetClosings.emit(), []);
+  useEffect(() => {
+    if (!isFocused) onClose();
+  }, [isFocused, onClose]);
+
   return (
     <Modal
       transparent
@@ -29,11 +39,11 @@ export function Sheet({ title, note, onClose, children }: Props): ReactElement {
     >
       <View style={styles.scrim}>
         <View
-          style={[styles.outside, { minHeight: top + SPACE.lg }]}
+          style={[styles.outside, guard, { minHeight: top + SPACE.lg }]}
           onStartShouldSetResponder={() => true}
           onResponderRelease={onClose}
         />
-        <Animated.View style={[styles.sheet, { transform: [{ translateY }] }]}>
+        <Animated.View style={[styles.sheet, guard, { transform: [{ translateY }] }]}>
           <ScrollView contentContainerStyle={[styles.content, { paddingBottom: Math.max(bottom, SPACE.lg) }]}>
             <View style={styles.words}>
               <Text variant="title" size={22} role="heading">

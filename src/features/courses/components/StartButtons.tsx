@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
 import { LiveText } from '@/components/ui/LiveText';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { CourseEntry } from '@/data/courses';
 import { canBeReached, type Device } from '@/domain/device';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
@@ -18,6 +19,7 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
   const { t } = useTranslation();
   const dispatch = usePhoneDispatch();
   const navigation = useNavigation();
+  const guard = useDoubleTapGuard();
   const reach = usePhoneSelector((state) => state.workouts.reach);
   const obstacle = canBeReached(reach) ? null : reach;
   const [waitingFor, setWaitingFor] = useState<Device | null>(null);
@@ -36,13 +38,20 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
 
   return (
     <>
-      <Button label={t('course.startOnPhone')} icon={Play} iconFilled onPress={() => start('phone')} />
+      <Button
+        label={t('course.startOnPhone')}
+        icon={Play}
+        iconFilled
+        onPress={() => start('phone')}
+        style={guard}
+      />
       <Button
         label={t('course.startOnWatch')}
         icon={Watch}
         tone="secondary"
         disabled={obstacle !== null}
         onPress={() => start('watch')}
+        style={guard}
       />
       {obstacle && (
         <LiveText variant="small" centered>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { ProductId } from '@/domain/access';
 import type { Product } from '@/services/billing/billing';
 import { SPACE } from '@/theme/metrics';
@@ -21,6 +22,7 @@ type Props = {
 
 export function Plans({ products, isSubscribed, isBuying, notice, onBuy }: Props): ReactElement | null {
   const { t } = useTranslation();
+  const guard = useDoubleTapGuard();
   const [chosenId, setChosenId] = useState<ProductId>();
   // A second subscription would only be paid twice.
   const offered = products.filter(({ id }) => !isSubscribed || id === 'lifetime');
@@ -53,6 +55,7 @@ export function Plans({ products, isSubscribed, isBuying, notice, onBuy }: Props
         label={t(`paywall.${chosen.id}.buy`, { price: chosen.price })}
         busy={isBuying}
         onPress={() => onBuy(chosen.id)}
+        style={guard}
       />
     </>
   );

@@ -8,6 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/Button';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { WorkoutView } from '@/domain/workout/view';
 import { usePhoneDispatch } from '@/store/hooks';
 import { command, tap } from '@/store/workoutCommands';
@@ -23,6 +24,7 @@ export function Controls({ id, role, running, pendingTap, isResting, onEnd }: Pr
   const { t } = useTranslation();
   const dispatch = usePhoneDispatch();
   const paddingBottom = Math.max(useSafeAreaInsets().bottom, SPACE.md);
+  const guard = useDoubleTapGuard();
   const side = {
     tone: 'secondary',
     iconSize: 22,
@@ -32,7 +34,7 @@ export function Controls({ id, role, running, pendingTap, isResting, onEnd }: Pr
   } as const;
   const toggle = running ? 'pause' : 'continue';
   return (
-    <View style={[styles.controls, { paddingBottom }]}>
+    <View style={[styles.controls, guard, { paddingBottom }]}>
       <Button {...side} label={t('player.end')} icon={X} onPress={onEnd} />
       {role === 'linkLost' ? (
         <Button

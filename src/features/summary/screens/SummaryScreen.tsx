@@ -1,7 +1,7 @@
 import { Redirect, router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,10 +11,10 @@ import { Icon } from '@/components/ui/Icon';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { Coach } from '@/components/workout/Coach';
 import { HeroCard, HeroTitle } from '@/components/workout/HeroCard';
-import { askHealthOnce } from '@/store/health';
-import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
+import { usePhoneSelector } from '@/store/hooks';
 import { selectSession } from '@/store/selectors';
 import { RADIUS, SPACE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/usePalette';
@@ -22,19 +22,19 @@ import { themedStyles } from '@/theme/usePalette';
 import { HealthRow } from '../components/HealthRow';
 import { StreakChange } from '../components/StreakChange';
 import { Totals } from '../components/Totals';
+import { useHealthPrompt } from '../useHealthPrompt';
 
 export function SummaryScreen({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
-  const dispatch = usePhoneDispatch();
   const styles = useStyles();
   const session = usePhoneSelector((state) => selectSession(state, id));
-
-  useEffect(() => void dispatch(askHealthOnce()), [dispatch]);
+  const guard = useDoubleTapGuard();
+  useHealthPrompt();
 
   if (!session) return <Redirect href="/" />;
   const skipped = session.skipped.map((moveId) => t(`moves.${moveId}.name`)).join(' · ');
   return (
-    <Page footer={<Button label={t('common.done')} onPress={() => router.dismissTo('/')} />}>
+    <Page footer={<Button label={t('common.done')} onPress={() => router.dismissTo('/')} style={guard} />}>
       <HeroCard
         height={232}
         picture={<Coach figureId="celebration" motion="ambient" style={StyleSheet.absoluteFill} />}
