@@ -134,6 +134,22 @@ test('a double tap neither skips a move nor starts a workout', async () => {
   expect(screen().kind).toBe('idle');
 });
 
+test('ending one of two workouts shows its summary, and a double tap on Done leaves the other alone', async () => {
+  world.link.setInRange(false);
+  await world.phone.launch();
+  await world.phone.start();
+  await press('start', 12);
+  world.link.setInRange(true);
+  await seconds(1);
+  await press('end', 1);
+  await press('savePartial', 1);
+  expect(screen().kind).toBe('summary');
+  await press('done', 0.1);
+  await press('skip', 0.1);
+  await press('pause', 1);
+  expect(world.phone.screen().workout).toMatchObject({ running: true, activeSec: 16 });
+});
+
 test('a double tap neither answers End nor closes the summary', async () => {
   await press('start', 475);
   await press('end', 0.2);

@@ -137,7 +137,11 @@ export function startWatchCore(services: WatchServices): WatchCore {
   }
 
   runtime.onSnapshot(refresh);
-  runtime.onClosed((id) => (detour = { kind: 'summary', id }));
+  runtime.onClosed((id) => {
+    detour = { kind: 'summary', id };
+    // A second workout that is running already must not push the summary aside.
+    wasRunning = true;
+  });
   locale.onChange(refresh);
   void setup
     .load()

@@ -103,8 +103,8 @@ export const WatchViewSchema = v.object({
   notice: v.nullable(NoticeSchema),
   /** A countdown is running with no exercise session to keep the app alive. */
   keepScreenOn: v.boolean(),
-  /** For a moment, the action that has come to lie under the finger. The core would not act on it. */
-  deafTo: v.nullable(WatchActionSchema),
+  /** For a moment, the actions that may have come to lie under the finger. The core would not act on them. */
+  deafTo: v.array(WatchActionSchema),
 });
 
 export type WatchAction = v.InferOutput<typeof WatchActionSchema>;

@@ -9,7 +9,7 @@ export const FACES = {
 };
 
 export const FaceContext = createContext(FACES.round);
-export const DeafToContext = createContext<WatchAction | null>(null);
+export const DeafToContext = createContext<WatchAction[]>([]);
 export const ActContext = createContext<(action: WatchAction) => void>(() => undefined);
 
 export function useFace(): typeof FACES.round {

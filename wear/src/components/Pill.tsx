@@ -58,7 +58,7 @@ export function Pill({
       role="button"
       aria-label={label}
       aria-busy={busy}
-      disabled={action === deafTo}
+      disabled={deafTo.includes(action)}
       onPress={() => act(action)}
       style={({ pressed }) => [
         styles.target,
