@@ -63,6 +63,28 @@ test('the question about an open workout goes with that workout, for good', asyn
   await expect(phone.button('Discard')).toBeHidden();
 });
 
+test('that question never passes to another workout, which gets a question of its own', async ({
+  phone,
+  watch,
+  panel,
+}) => {
+  await panel.set('Watch in range', false);
+  await keepOneForLater(phone);
+  await watch.press('Start');
+  await phone.id('suggestion').click();
+  await phone.press('Start on phone');
+  await expect(phone.button('Discard')).toBeVisible();
+  await panel.set('Watch in range', true);
+  await expect(phone.button('Discard')).toBeHidden();
+
+  await phone.press('Start on phone');
+  const first = await phone.button('Discard').elementHandle();
+  await first.click();
+  await expect.poll(() => first.evaluate((button) => button.isConnected)).toBe(false);
+  await phone.press('Discard');
+  await expect(phone.id('move-name')).toHaveText('Get ready');
+});
+
 test('a question closes when its screen is left', async ({ page, phone: framed }) => {
   await page.goto(await framed.frame.locator('body').evaluate(() => location.origin));
   const phone = appIn(page);

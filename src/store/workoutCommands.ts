@@ -48,7 +48,7 @@ function until(runtime: Runtime, holds: (snapshot: Snapshot) => boolean): Promis
   });
 }
 
-type StartOutcome = 'started' | 'locked' | 'busy' | 'cancelled';
+type StartOutcome = 'started' | 'locked' | 'cancelled' | { busyWith: string };
 
 /** A start on the watch resolves only when the watch has answered or the user has given up. */
 export function startCourse(course: CourseEntry, on: Device): Thunk<Promise<StartOutcome>> {
@@ -58,7 +58,8 @@ export function startCourse(course: CourseEntry, on: Device): Thunk<Promise<Star
     if (!canPlay(course, hasFullAccess(accessEndOf(getState().entitlement), services.clock.wallMs())))
       return 'locked';
     if (on === 'watch' && !selectWorkout(getState())) await dispatch(askHealthOnce());
-    if (selectWorkout(getState())) return 'busy';
+    const open = selectWorkout(getState());
+    if (open) return { busyWith: open.id };
 
     const id = services.newId();
     dispatch(chooseCourse(course));

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useEffect } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/Button';
@@ -16,11 +16,6 @@ export function OpenWorkoutSheet({ onEnded, onClose }: Props): ReactElement | nu
   const { t } = useTranslation();
   const dispatch = usePhoneDispatch();
   const workout = usePhoneSelector(selectWorkout);
-
-  useEffect(() => {
-    if (!workout) onClose();
-  }, [workout, onClose]);
-
   if (!workout) return null;
 
   function resume(): void {

@@ -10,6 +10,7 @@ import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import type { CourseEntry } from '@/data/courses';
 import { canBeReached, type Device } from '@/domain/device';
 import { usePhoneDispatch, usePhoneSelector } from '@/store/hooks';
+import { selectWorkout } from '@/store/selectors';
 import { chooseCourse, startCourse } from '@/store/workoutCommands';
 
 import { OpenWorkoutSheet } from './OpenWorkoutSheet';
@@ -22,18 +23,21 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
   const guard = useDoubleTapGuard();
   const reach = usePhoneSelector((state) => state.workouts.reach);
   const obstacle = canBeReached(reach) ? null : reach;
-  const [waitingFor, setWaitingFor] = useState<Device | null>(null);
+  const openId = usePhoneSelector((state) => selectWorkout(state)?.id);
+  const [question, setQuestion] = useState<{ on: Device; aboutId: string } | null>(null);
+  // An answer must never reach another workout than the one that was asked about.
+  if (question && question.aboutId !== openId) setQuestion(null);
 
   useEffect(() => dispatch(chooseCourse(course)), [course, dispatch]);
 
   async function start(on: Device): Promise<void> {
     // The second tap of a double tap lands while the Player is already coming up.
     if (!navigation.isFocused()) return;
-    setWaitingFor(null);
+    setQuestion(null);
     const outcome = await dispatch(startCourse(course, on));
     if (outcome === 'started') router.navigate('/player');
     else if (outcome === 'locked') router.navigate('/paywall');
-    else if (outcome === 'busy') setWaitingFor(on);
+    else if (outcome !== 'cancelled') setQuestion({ on, aboutId: outcome.busyWith });
   }
 
   return (
@@ -58,8 +62,12 @@ export function StartButtons({ course }: { course: CourseEntry }): ReactElement 
           {t(`course.${obstacle}`)}
         </LiveText>
       )}
-      {waitingFor && (
-        <OpenWorkoutSheet onEnded={() => start(waitingFor)} onClose={() => setWaitingFor(null)} />
+      {question && (
+        <OpenWorkoutSheet
+          key={question.aboutId}
+          onEnded={() => start(question.on)}
+          onClose={() => setQuestion(null)}
+        />
       )}
       <WatchStartSheet onStartOnPhone={() => start('phone')} />
     </>

@@ -8,6 +8,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Inline } from '@/components/ui/Inline';
 import { Text } from '@/components/ui/Text';
+import { useDoubleTapGuard } from '@/components/ui/useDoubleTapGuard';
 import { MoveSegments } from '@/components/workout/MoveSegments';
 import { Thumbnail } from '@/components/workout/Thumbnail';
 import { countMoves, moveNumberAt, secondsToEnd, stepAt } from '@/domain/steps';
@@ -19,6 +20,7 @@ import { SPACE } from '@/theme/metrics';
 export function ResumeCard(): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = usePhoneDispatch();
+  const guard = useDoubleTapGuard();
   const workout = usePhoneSelector(selectWorkout);
   if (!workout) return null;
 
@@ -48,7 +50,7 @@ export function ResumeCard(): ReactElement | null {
           <MoveSegments place={workout} height={5} />
         </View>
       </Inline>
-      <Button label={t('player.resume')} icon={Play} iconFilled onPress={resume} />
+      <Button label={t('player.resume')} icon={Play} iconFilled onPress={resume} style={guard} />
     </Card>
   );
 }
